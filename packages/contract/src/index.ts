@@ -10,3 +10,5 @@ export * from './profile';
 export * from './reflection';
 export * from './score';
 export * from './text';
+export * from './app-identity';
+export * from './links';

@@ -1,0 +1,3 @@
+export * from './parse-link';
+export * from './platforms';
+export * from './public-host';
