@@ -1,4 +1,5 @@
 import type { PlatformRequest, Provider, Store } from '@forelook/contract';
+import type { Api } from './api/api';
 
 export interface Offer {
   /** As the store words it, such as "$3.99". */
@@ -62,7 +63,7 @@ export interface ExportedFile {
 
 /** What an entry point hands to `createApp`. */
 export interface AppServices {
-  apiUrl: string;
+  api: Api;
   storeClient: StoreClient;
   platformSignIn: PlatformSignIn;
   incomingShares: IncomingShares;
