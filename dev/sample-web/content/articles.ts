@@ -1,0 +1,82 @@
+import * as scenes from '../art/article-scenes';
+import { article } from '../sample';
+
+export const ARTICLES = {
+  article: article({
+    url: 'https://slowkitchen.example/why-bread-goes-stale',
+    by: 'Slow Kitchen',
+    title: 'Why bread goes stale faster in the fridge',
+    description: 'The chemistry of starch, and how to store, freeze and revive a loaf.',
+    text: 'bread.html',
+    drawing: scenes.loaf,
+  }),
+  explainer: article({
+    url: 'https://fieldnotes.example/two-tides-a-day',
+    by: 'Field Notes',
+    title: 'Why there are two high tides a day',
+    description: 'How the Moon stretches the ocean, and how tide tables are made.',
+    text: 'tides.html',
+    drawing: scenes.moonOverSea,
+  }),
+  tutorial: article({
+    url: 'https://plainquery.example/guides/indexes',
+    by: 'Plain Query',
+    title: 'How a database index speeds up a query',
+    description: 'A guide to B-trees, column order and query plans, with examples in SQL.',
+    text: 'indexes.html',
+    drawing: scenes.searchTree,
+  }),
+  news: article({
+    url: 'https://harbourpost.example/news/night-bus',
+    by: 'The Harbour Post',
+    title: 'Passengers stranded as night bus is cancelled again',
+    description: 'The operator has apologised after a third weekend of disruption.',
+    text: 'buses.html',
+    drawing: scenes.nightBus,
+  }),
+  bait: article({
+    url: 'https://dailyjolt.example/one-habit',
+    by: 'Daily Jolt',
+    title: "You won't believe the one habit that is ruining your sleep",
+    description: 'Everyone does it, and the truth will shock you.',
+    text: 'sleep.html',
+    cluttered: true,
+    drawing: scenes.alarmClock,
+  }),
+  listicle: article({
+    url: 'https://dailyjolt.example/cat-people',
+    by: 'Daily Jolt',
+    title: '21 hilarious things only cat people will understand',
+    description: 'Number 9 is way too real.',
+    text: 'cats.html',
+    cluttered: true,
+    drawing: scenes.catInBox,
+  }),
+  paywalled: article({
+    url: 'https://ledgerweekly.example/small-shops-and-rates',
+    by: 'Ledger Weekly',
+    title: 'What higher interest rates mean for small shops',
+    description: 'An analysis of overdrafts, leases and trade credit on the high street.',
+    text: 'rates.html',
+    paywalled: true,
+    drawing: scenes.shopfront,
+  }),
+  longTitle: article({
+    url: 'https://the-north-facing-allotment-society-quarterly.example/a-year-on-clay',
+    by: 'The Allotment Quarterly',
+    title:
+      'A year of growing vegetables on a windy, north-facing allotment with heavy clay soil: what to sow in each season, how much to water, when to leave the ground alone, and why the carrots came out forked for the first three attempts',
+    description: 'Notes on compost, timing and drainage.',
+    text: 'allotment.html',
+    drawing: scenes.carrots,
+  }),
+  rightToLeft: article({
+    url: 'https://ufuq.example/blue-sky',
+    by: 'مجلة أفق',
+    title: 'لماذا تبدو السماء زرقاء في النهار وحمراء عند الغروب؟',
+    description: 'شرح مبسّط لتشتّت الضوء في الغلاف الجوي.',
+    text: 'sky.html',
+    language: 'ar',
+    drawing: scenes.dunes,
+  }),
+};
