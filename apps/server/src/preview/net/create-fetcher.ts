@@ -1,4 +1,4 @@
-import { CheckFailure, parseLink } from '@forelook/contract';
+import { CheckFailure, isPublicHost, toWebUrl } from '@forelook/contract';
 import { CookieJar } from 'tough-cookie';
 import { Agent, fetch, type Response } from 'undici';
 import type { FetchedResponse, Fetcher } from './fetcher';
@@ -71,12 +71,10 @@ export function createFetcher(network: Network, { answerMs, bodyMs } = TIME_LIMI
 
 /** Refuses what the address alone gives away. The connector checks what a name resolves to. */
 function assertOnPublicWeb(url: URL): void {
-  if (url.protocol !== 'http:' && url.protocol !== 'https:') {
-    throw new CheckFailure('not_public', "That link leads off the web, so it can't be checked.");
+  if (!toWebUrl(url.href)) {
+    throw new CheckFailure('not_public', "That link doesn't lead to a public web page.");
   }
-  if (url.username || url.password || !parseLink(url.origin).ok) {
-    throw new CheckFailure('not_public');
-  }
+  if (!isPublicHost(url.hostname)) throw new CheckFailure('not_public');
 }
 
 function nextHop({ status, ok, headers, url }: Response): URL | null {
