@@ -1,6 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
+import { RefusedError } from '../../billing/refused-error';
 import { type Grants, type IdentityProvider, PROVIDER_TIMEOUT_MS } from './identity-provider';
 import { createOpenIdProvider, type OpenIdClient } from './open-id';
 
@@ -35,7 +36,7 @@ function createGrants(url: string, client: AppleClient): Grants {
     const cause =
       reply.status === 400 ? refusalSchema.parse(await reply.json()).error : reply.status;
     if (cause === 'invalid_grant') return null;
-    throw new Error(`Apple answered ${cause}.`);
+    throw new RefusedError(cause);
   }
 
   return {

@@ -2,6 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import { APP_ID, PLUS_PRODUCT_ID } from '@forelook/contract';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { RefusedError } from '../refused-error';
 import { STORE_TIMEOUT_MS, type StoreVerifier } from '../store-verifier';
 import { readSignedData } from './signed-data';
 
@@ -70,7 +71,7 @@ async function fetchStatus(url: string, transactionId: string, key: ApiKey) {
     const { errorCode } = refusalSchema.parse(await reply.json());
     if (UNKNOWN_TRANSACTION_CODES.includes(errorCode)) return undefined;
   }
-  if (!reply.ok) throw new Error(`The App Store answered ${reply.status}.`);
+  if (!reply.ok) throw new RefusedError(reply.status);
   return statusesSchema
     .parse(await reply.json())
     .data.flatMap((group) => group.lastTransactions)

@@ -1,6 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { RefusedError } from '../refused-error';
 import { STORE_TIMEOUT_MS } from '../store-verifier';
 
 export interface ServiceAccount {
@@ -34,7 +35,7 @@ export function createAccessToken(tokenUrl: string, account: ServiceAccount) {
       }),
       signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
     });
-    if (!reply.ok) throw new Error(`Google answered the service account with ${reply.status}.`);
+    if (!reply.ok) throw new RefusedError(reply.status);
     const grant = grantSchema.parse(await reply.json());
     held = {
       token: grant.access_token,

@@ -1,5 +1,6 @@
 import { APP_ID, PLUS_PRODUCT_ID } from '@forelook/contract';
 import { z } from 'zod';
+import { RefusedError } from '../refused-error';
 import { STORE_TIMEOUT_MS, type StoreVerifier } from '../store-verifier';
 import { createAccessToken, type ServiceAccount } from './access-token';
 
@@ -39,7 +40,7 @@ async function refusesToken(reply: Response): Promise<boolean> {
 }
 
 function assertAnswered(reply: Response): void {
-  if (!reply.ok) throw new Error(`Google Play answered ${reply.status}.`);
+  if (!reply.ok) throw new RefusedError(reply.status);
 }
 
 export function createGooglePlayVerifier(
