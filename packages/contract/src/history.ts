@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { decisionSchema, scoredCheckSchema } from './check';
-import { wholeNumber } from './fields';
+import { instantSchema, wholeNumber } from './fields';
 import { MAX_SEARCH_LENGTH } from './limits';
 
 const BAD_LIMIT = 'limit is a whole number from 1 to 100.';
@@ -12,6 +12,8 @@ export const historyQuerySchema = z.object({
     .string()
     .max(MAX_SEARCH_LENGTH, `A search can be up to ${MAX_SEARCH_LENGTH} characters.`)
     .optional(),
+  /** Only checks older than this, so that paging can start where the phone's cache ends. */
+  before: instantSchema.optional(),
   cursor,
   limit: z.coerce
     .number(BAD_LIMIT)
