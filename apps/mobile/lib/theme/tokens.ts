@@ -1,30 +1,7 @@
+import colors from './colors.json';
+
 /** Colours by role. Tailwind reads this file, so each name is also a class, as in `bg-accent`. */
-export const colors = {
-  transparent: 'transparent',
-  page: '#000000',
-  chrome: '#0B0A0C',
-  sheet: '#151515',
-  raised: '#45434A',
-  scrim: 'rgba(0, 0, 0, 0.72)',
-  card: 'rgba(255, 255, 255, 0.07)',
-  edge: 'rgba(255, 255, 255, 0.1)',
-  outline: 'rgba(255, 255, 255, 0.24)',
-  inset: 'rgba(0, 0, 0, 0.3)',
-  track: 'rgba(255, 255, 255, 0.12)',
-
-  ink: '#FFFFFF',
-  soft: '#D4D4D4',
-  muted: '#B3B3B3',
-  inverse: '#000000',
-
-  accent: '#F2A067',
-  good: '#5FD3A0',
-  fair: '#F2D469',
-  poor: '#F47C86',
-  sky: '#6CC3F5',
-  violet: '#B39DF0',
-  stone: '#8A8A93',
-} as const;
+export { colors };
 
 export type ColorName = keyof typeof colors;
 
