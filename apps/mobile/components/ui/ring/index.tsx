@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+import { colors, type ColorName } from '@/lib/theme/tokens';
+import { useFill } from '@/lib/theme/use-fill';
+
+const Arc = Animated.createAnimatedComponent(Circle);
+
+interface Props {
+  fraction: number;
+  color: ColorName;
+  size: number;
+  thickness?: number;
+  /** Appears already filled. */
+  settled?: boolean;
+  children?: ReactNode;
+}
+
+export function Ring({ fraction, color, size, thickness = size / 10, settled, children }: Props) {
+  const radius = (size - thickness) / 2;
+  const length = 2 * Math.PI * radius;
+  const fill = useFill(fraction, settled ? fraction : 0);
+  const sweep = useAnimatedProps(() => ({ strokeDashoffset: length * (1 - fill.get()) }));
+  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: thickness, fill: 'none' };
+
+  return (
+    <View className="items-center justify-center" style={{ width: size, height: size }}>
+      <View aria-hidden className="absolute inset-0" style={{ transform: [{ rotate: '-90deg' }] }}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={colors.track} />
+          <Arc
+            {...circle}
+            stroke={fraction > 0 ? colors[color] : colors.transparent}
+            strokeLinecap="round"
+            strokeDasharray={[length, length]}
+            animatedProps={sweep}
+          />
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable as Scrim, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../button';
+import { Column, Footer } from '../screen';
+import { Heading } from '../text';
+
+const SPRING = { damping: 22, stiffness: 260, mass: 0.6, overshootClamping: true };
+const RISE = 320;
+const DRAG_TO_CLOSE = 90;
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Stays in view, above the keyboard, while the rest scrolls. */
+  footer: ReactNode;
+  testID: string;
+}
+
+export function Sheet({ title, onClose, children, footer, testID }: Props) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const drop = useSharedValue(RISE);
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  useEffect(() => drop.set(withSpring(0, SPRING)), [drop]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(10)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      drop.set(withSpring(0, SPRING));
+      if (translationY > DRAG_TO_CLOSE) onClose();
+    });
+
+  return (
+    <View className="flex-1 overflow-hidden bg-scrim">
+      <Scrim aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ marginTop: 'auto', maxHeight: '100%', paddingTop: top + 12 }}
+      >
+        <Animated.View style={[{ flexShrink: 1 }, position]}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            testID={testID}
+            onAccessibilityEscape={onClose}
+            className="w-full max-w-[600px] shrink self-center rounded-t-3xl border-t border-edge bg-sheet"
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} className="pb-2 pl-5 pr-2 pt-2">
+                <View className="mr-3 h-1 w-9 self-center rounded-full bg-outline" />
+                <View className="mt-2 flex-row items-start gap-2">
+                  <Heading variant="title" className="flex-1 pt-1.5">
+                    {title}
+                  </Heading>
+                  <Button
+                    size="round"
+                    variant="plain"
+                    icon="close"
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                </View>
+              </View>
+            </GestureDetector>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <Column className="gap-4 pb-2">{children}</Column>
+            </ScrollView>
+            <Footer>{footer}</Footer>
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
