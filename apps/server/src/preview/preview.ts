@@ -42,6 +42,9 @@ export interface Preview {
   structure?: PageStructure;
 }
 
+/** What a response says of its item. The address decides the rest. */
+export type Content = Omit<Preview, 'sourceType' | 'host'>;
+
 export type Reading =
   { kind: 'page'; preview: Preview } | { kind: 'picture'; host: string; bytes: Buffer };
 

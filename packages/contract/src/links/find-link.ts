@@ -1,5 +1,5 @@
 import { LinkifyIt, REBuilder } from 'linkify-it';
-import tlds from 'tlds';
+import tlds from 'tlds' with { type: 'json' };
 import { MAX_URL_LENGTH } from '../limits';
 import { isPublicAddress, LOCAL_DOMAINS } from './public-host';
 

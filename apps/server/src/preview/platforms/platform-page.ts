@@ -1,0 +1,100 @@
+import { itemIdOf, type Platform } from '@forelook/contract';
+import { authorOf, descriptionOf, durationOf, imageOf, textOf } from '../html/details';
+import { firstHeadingOf } from '../html/headline';
+import type { Page } from '../html/page';
+import { mergeContent } from '../merge-content';
+import type { Content } from '../preview';
+import { quotedPost, withoutAdditions } from './post-text';
+import { readYouTubeData } from './youtube';
+
+/** The ways that a platform names itself in titles, by its own name or a host's (`Twitter`). */
+function brandingOf({ name, hosts }: Platform) {
+  const labels = hosts.map((host) => host.replace(/\..*/, '')).filter(({ length }) => length > 5);
+  const brand = `(?:${[name, ...labels].join('|')})`;
+  return {
+    mention: new RegExp(`\\b${brand}\\b`, 'i'),
+    /** `Kittens - YouTube`, `Chats - Vidéo Dailymotion`, `Dawn on Vimeo` */
+    suffix: new RegExp(
+      `(?:(?:^| )[-–—|/•·] (?:vid[eé]o )?| on )${brand}(?: photos and videos)?$`,
+      'i',
+    ),
+    /** `Instagram`, `TikTok - Make Your Day`, `x.com` */
+    slogan: new RegExp(`^${brand}(?:\\.\\w+| [-–—|•] [^-–—|]{1,40}|\\. .{1,30})?$`, 'i'),
+  };
+}
+type Branding = ReturnType<typeof brandingOf>;
+
+/** A platform's shells and walls have a `<title>` too, so it counts only in an item's own form. */
+function ownTitle(page: Page, { suffix, slogan }: Branding): string {
+  const { tags, linked } = page;
+  const isItemTitle = suffix.test(tags.title) || withoutAdditions(tags.title) !== tags.title;
+  return (
+    [
+      tags.meta('og:title'),
+      tags.meta('twitter:title'),
+      linked.headline,
+      isItemTitle ? tags.title : '',
+    ]
+      .map((title) => withoutAdditions(title.replace(suffix, '')))
+      .find((title) => title && !slogan.test(title)) ?? ''
+  );
+}
+
+function readUntitledPost(page: Page, branding: Branding): Content {
+  const { tags, linked } = page;
+  const title = ownTitle(page, branding);
+  const description = descriptionOf(page);
+  const [inTag, inDescription, inTitle] = [tags.meta('og:title'), description, tags.title].map(
+    (line) => quotedPost(line, branding.mention),
+  );
+  // Without a title of the post's own, the description is the platform's slogan.
+  const isDescribed =
+    title !== '' && tags.meta('og:title', 'twitter:title', 'og:description') !== '';
+  const described = isDescribed ? description.replace(/^“(.*)”$/, '$1') : '';
+  const text = [
+    inTag?.text,
+    inDescription?.text,
+    described,
+    inTitle?.text,
+    linked.body && textOf(page),
+  ]
+    .map((candidate) => withoutAdditions(candidate ?? ''))
+    .find(Boolean);
+
+  const byline = (inTag ?? inTitle)?.lead ?? title;
+  const name = byline.replace(
+    new RegExp(` \\(@.*| \\S+ ${branding.mention.source}.*|^.* \\| (?:By )?`, 'i'),
+    '',
+  );
+  // A picture posted without words is known only by who posted it.
+  const wordless = isDescribed ? withoutAdditions(tags.meta('og:title', 'twitter:title')) : '';
+  return { title: text ?? wordless, author: linked.author || name };
+}
+
+function readTitledPage(page: Page, branding: Branding, isPost: boolean): Content {
+  const { main, linked } = page;
+  const hasBody = main.declared || (linked.isWriting && !isPost);
+  return {
+    title: ownTitle(page, branding) || (isPost ? firstHeadingOf(page) : ''),
+    description: withoutAdditions(descriptionOf(page)),
+    author: authorOf(page),
+    ...(hasBody && { text: textOf(page), words: main.words }),
+  };
+}
+
+/** Reads a video, post, channel or profile. Undefined if the page only names the platform. */
+export function readPlatformPage(page: Page, platform: Platform): Content | undefined {
+  const branding = brandingOf(platform);
+  const isItem = itemIdOf(page.url) !== undefined;
+  const isPost = isItem && platform.sourceType === 'social';
+  const tagged = {
+    ...(isPost && platform.untitled
+      ? readUntitledPost(page, branding)
+      : readTitledPage(page, branding, isPost)),
+    imageUrl: imageOf(page),
+    durationSeconds: durationOf(page),
+    live: page.linked.live || undefined,
+  };
+  const data = isItem && platform.name === 'YouTube' ? readYouTubeData(page.html) : {};
+  return mergeContent(data, tagged);
+}

@@ -1,0 +1,51 @@
+import { secondsOf } from '../html/details';
+import { parseJson } from '../json';
+import type { Content } from '../preview';
+import { cleanLine } from '../text';
+
+/** The page's data runs to a megabyte, so only this much after a known key is searched. */
+const REACH = 20_000;
+
+function after(data: string, key: RegExp): string {
+  const start = data.search(key);
+  return start < 0 ? '' : data.slice(start, start + REACH);
+}
+
+/** The first string under `key`, whether bare or wrapped as `simpleText`, `content` or `runs`. */
+function stringAt(data: string, key: string): string {
+  const wrapper = String.raw`(?:\{"(?:simpleText|content)":|\{"runs":\[\{"text":)?`;
+  const pattern = new RegExp(String.raw`"${key}": ?${wrapper}("(?:[^"\\]|\\.)*")`);
+  const value = parseJson(pattern.exec(data)?.[1] ?? '""');
+  return typeof value === 'string' ? cleanLine(value) : '';
+}
+
+/** The player's own data, which has the whole description and survives where the tags do not. */
+export function readYouTubeData(html: string): Partial<Content> {
+  const player = after(html, /"videoDetails": ?\{\s*"videoId"/);
+  if (player) {
+    return {
+      title: stringAt(player, 'title'),
+      description: stringAt(player, 'shortDescription'),
+      author: stringAt(player, 'author'),
+      durationSeconds: secondsOf(stringAt(player, 'lengthSeconds')),
+      live: /"isLive(?:Now)?": ?true/.test(player),
+    };
+  }
+
+  // A server that is taken for a robot gets no player, but still the text around it.
+  const heading = after(html, /"videoPrimaryInfoRenderer":/);
+  if (heading) {
+    return {
+      title: stringAt(heading, 'title'),
+      description: stringAt(after(html, /"attributedDescription":/), 'attributedDescription'),
+      author: stringAt(after(html, /"videoOwnerRenderer":/), 'title'),
+    };
+  }
+
+  // An embedded player holds its data inside a string.
+  const embedded = after(html, /"thumbnailPreviewRenderer\\":/).replace(/\\(["\\])/g, '$1');
+  return {
+    title: stringAt(embedded, 'title'),
+    durationSeconds: secondsOf(stringAt(embedded, 'videoDurationSeconds')),
+  };
+}

@@ -1,0 +1,102 @@
+import { hostOf, itemIdOf, toWebUrl } from '@forelook/contract';
+import { firstHeadingOf } from '../html/headline';
+import type { Page } from '../html/page';
+import type { Content } from '../preview';
+import { cleanLine, countWords } from '../text';
+import type { Wall } from './failures';
+import { SIGNS } from './signs';
+
+const STATUS_WALLS: Record<number, Wall> = {
+  401: 'login',
+  402: 'payment',
+  404: 'missing',
+  408: 'broken',
+  410: 'missing',
+  451: 'region',
+};
+/** With this much text a page is an article, even one headed "Access denied". */
+const ARTICLE_WORDS = 400;
+/** The same, for a page that gives its author or the day of its publication. */
+const SIGNED_ARTICLE_WORDS = 80;
+/** A wall explains itself in fewer words than this. */
+const NOTICE_WORDS = 150;
+const BLANK_WORDS = 25;
+/** A title this long is a headline, not a site's name. */
+const HEADLINE_WORDS = 5;
+
+const straightened = (text: string) => text.replaceAll('’', "'");
+
+export function wallAtAddress(url: URL): Wall | undefined {
+  if (itemIdOf(url)) return undefined;
+  return SIGNS.find(({ address }) => address?.test(hostOf(url) + url.pathname))?.wall;
+}
+
+function wallInTitles(titles: string[]): Wall | undefined {
+  const parts = titles.flatMap((title) =>
+    [title, ...title.split(/ [-–—|/•·] |: /)].map(straightened),
+  );
+  return SIGNS.find(({ title }) => parts.some((part) => title.test(part)))?.wall;
+}
+
+function wallInBody({ html, tags, main }: Page, text: string): Wall | undefined {
+  const isBlank = main.words < BLANK_WORDS;
+  const signs = SIGNS.find(
+    (row) => row.text.test(straightened(text)) || (isBlank && row.source?.test(html)),
+  );
+  return signs?.wall ?? (isBlank && tags.asksPassword ? 'login' : undefined);
+}
+
+/** Why a page that describes no item does not. */
+export function causeOf(page: Page): Wall {
+  const { url, tags } = page;
+  const visible = cleanLine(
+    tags.outline.blocks
+      .slice(0, 200)
+      .map(({ text }) => text.trim())
+      .join(' '),
+  );
+  return (
+    wallAtAddress(url) ??
+    wallInTitles([tags.title, firstHeadingOf(page)]) ??
+    wallInBody(page, visible) ??
+    'empty'
+  );
+}
+
+/** Why a site answered with a status that is no success. Challenges come as 403, 429 and 503. */
+export function causeOfStatus(status: number, page: Page | undefined): Wall {
+  const stated = STATUS_WALLS[status];
+  if (stated) return stated;
+  const shown = page && causeOf(page);
+  const isRefusal = (status >= 400 && status < 500) || status > 599;
+  if (!isRefusal) return shown === 'robots' ? shown : 'broken';
+  return shown === 'login' || shown === 'payment' || shown === 'region' ? shown : 'robots';
+}
+
+/** The wall that a page is, although it answered 200 and has a title. */
+export function findWall(page: Page, content: Content): Wall | undefined {
+  const { url, tags, linked, main } = page;
+  if (content.durationSeconds || content.live) return undefined;
+  const isSigned = linked.isWriting || tags.meta('article:published_time') !== '';
+  if (isSigned && main.words >= SIGNED_ARTICLE_WORDS) return undefined;
+
+  const canonical = tags.canonical ? toWebUrl(tags.canonical, url.href) : null;
+  const byAddress = wallAtAddress(url) ?? (canonical ? wallAtAddress(canonical) : undefined);
+  // Consent screens can be as long as articles. They carry the address to go on to.
+  if (main.words >= ARTICLE_WORDS) return url.search ? byAddress : undefined;
+  if (byAddress) return byAddress;
+
+  // A post may say anything, so the page's own title is tried and not the post's text.
+  const title = itemIdOf(url) ? tags.meta('og:title') || content.title : content.title;
+  const byTitle = SIGNS.find((row) => row.title.test(straightened(title)))?.wall;
+  if (byTitle) return byTitle;
+
+  const isHeadline = countWords(content.title) >= HEADLINE_WORDS;
+  if (itemIdOf(url) || isSigned || main.words >= NOTICE_WORDS) return undefined;
+  if (isHeadline && content.description) return undefined;
+  const isDescribed = tags.meta('og:title') !== '' && content.description;
+  const byPart = wallInTitles(
+    isHeadline || isDescribed ? [content.title] : [tags.title, firstHeadingOf(page)],
+  );
+  return byPart ?? (isDescribed ? undefined : wallInBody(page, `${content.title} ${content.text}`));
+}
