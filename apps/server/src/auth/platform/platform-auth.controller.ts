@@ -6,9 +6,10 @@ import {
   sessionSchema,
   SIGN_IN_RETURN_URL,
 } from '@forelook/contract';
-import { Body, Controller, Get, HttpCode, Post, Query, Redirect } from '@nestjs/common';
-import { ApiOkResponse, ApiOperation, ApiSeeOtherResponse } from '@nestjs/swagger';
+import { Body, Controller, Get, Post, Query, Redirect } from '@nestjs/common';
+import { ApiOperation, ApiSeeOtherResponse } from '@nestjs/swagger';
 import { z } from 'zod';
+import { Answers } from '../../http/answers';
 import { Public } from '../access';
 import { PlatformAuthService } from './platform-auth.service';
 
@@ -51,9 +52,7 @@ export class PlatformAuthController {
 
   @Post()
   @Public()
-  @HttpCode(200)
-  @ApiOperation({ summary: 'Sign in with an identity token from Apple or Google' })
-  @ApiOkResponse({ standardSchema: sessionSchema })
+  @Answers(sessionSchema)
   signIn(@Body({ schema: platformRequestSchema }) request: PlatformRequest): Promise<Session> {
     return this.platformAuth.signIn(request);
   }
