@@ -28,7 +28,7 @@ interface Props<T> {
   label: string;
   choices: Choice<T>[];
   value: T | undefined;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   shape?: 'pill' | 'tile' | 'circle';
   /** Each chip's is this followed by its value. */
   testID: string;
