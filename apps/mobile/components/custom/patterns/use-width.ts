@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** The width of the view that is given `onLayout`. It is 0 until that view is measured. */
+export function useWidth() {
+  const [width, setWidth] = useState(0);
+  return {
+    width,
+    onLayout: (event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width),
+  };
+}
