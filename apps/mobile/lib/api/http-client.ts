@@ -24,13 +24,14 @@ export function createHttpClient(baseURL: string, credentials?: Credentials) {
   });
 
   return async <T>(method: Method, url: string, schema: z.ZodType<T>, options: Options = {}) => {
-    const signal = AbortSignal.any([credentials?.signal, options.signal].filter((one) => !!one));
+    const signals = [credentials?.signal, options.signal].filter((one) => one !== undefined);
+    const signal = signals.length > 1 ? AbortSignal.any(signals) : signals[0];
     // Left alone, axios calls an empty POST a form, which the server cannot parse.
     const headers = options.data === undefined ? { 'Content-Type': false } : options.headers;
     const reply = await http
       .request<unknown>({ ...options, method, url, headers, signal })
       .catch(() => null);
-    if (!reply || signal.aborted) throw new ApiError({ code: 'network', message: UNAVAILABLE });
+    if (!reply || signal?.aborted) throw new ApiError({ code: 'network', message: UNAVAILABLE });
 
     if (reply.status < 300) {
       const body = schema.safeParse(reply.data);

@@ -1,0 +1,27 @@
+import type { Link, ScoredCheck } from '@forelook/contract';
+import type { PickedImage } from '@/lib/images/pick-image';
+
+export interface Problem {
+  code: string;
+  message: string;
+}
+
+export type Subject = { kind: 'url'; url: string; host: string } | { kind: 'image'; uri: string };
+
+/** One check, as the Checking screen sees it. */
+export interface CheckRun {
+  subject: Subject;
+  state: 'reading' | 'scoring' | 'scored' | 'failed';
+  check?: ScoredCheck;
+  error?: Problem;
+}
+
+export type Job =
+  | { kind: 'url'; link: Link; origin: 'field' | 'share' | 'waiting' | 'recheck' }
+  | { kind: 'image'; image: PickedImage };
+
+export function subjectOf(job: Job): Subject {
+  return job.kind === 'url'
+    ? { kind: 'url', url: job.link.url, host: job.link.host }
+    : { kind: 'image', uri: job.image.uri };
+}
