@@ -1,0 +1,108 @@
+import type { ScoredCheck } from '@forelook/contract';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Glow } from '@/components/ui/glow';
+import { Column } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useCheckRun } from '@/lib/checking/use-check-run';
+import { formatLength, joinFacts } from '@/lib/format/check';
+import { useOnline } from '@/lib/network/use-online';
+import { sourceLook } from '@/lib/theme/meanings';
+import { colors } from '@/lib/theme/tokens';
+import { Thumbnail } from '../history/Thumbnail';
+import { useDeleteCheck } from '../history/use-delete-check';
+import { StackHeader } from '../shared/Headers';
+import { useLeave } from '../shared/use-leave';
+import { MarkedTitle } from './MarkedTitle';
+
+export function ResultHero({ check }: { check: ScoredCheck }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const leave = useLeave();
+  const deleteCheck = useDeleteCheck();
+  const { recheck } = useCheckRun();
+  const online = useOnline();
+  const source = sourceLook[check.sourceType];
+  const length = formatLength(check);
+  const pictured = check.thumbnailUrl !== null || check.inputKind === 'image';
+  // The picture takes only the room that the score and its bars leave.
+  const clearing = pictured ? Math.min(170, Math.max(0, (height - 740) * 0.5)) : 0;
+
+  return (
+    <View className="w-full max-w-[600px] self-center">
+      <View
+        aria-hidden
+        className="absolute inset-x-0 overflow-hidden rounded-t-3xl"
+        style={{ height: clearing + 130 }}
+      >
+        <Glow color={source.color} size={640} />
+        <Thumbnail check={check} />
+        <FadeToPage />
+      </View>
+      <StackHeader>
+        {check.url !== null && online && (
+          <Button
+            testID="result-recheck"
+            size="small"
+            variant="overlay"
+            icon="recheck"
+            label={t('result.recheck')}
+            onPress={() => recheck(check)}
+          />
+        )}
+        <Button
+          size="round"
+          variant="overlay"
+          icon="trash"
+          label={t('result.delete')}
+          onPress={() => {
+            leave();
+            deleteCheck(check);
+          }}
+        />
+      </StackHeader>
+      <View style={{ height: clearing }} />
+      <Column className="gap-1">
+        <View className="flex-row flex-wrap gap-1.5 pb-1">
+          <Badge
+            testID="result-source"
+            icon={source.icon}
+            label={t(`source.${check.sourceType}`)}
+          />
+          {length !== null && <Badge testID="result-length" icon="time" label={length} />}
+          {check.paywalled && <Badge icon="lock" color="fair" label={t('result.paywall')} />}
+          {check.inputKind === 'image' && (
+            <Badge icon="lock" color="good" label={t('image.private')} />
+          )}
+        </View>
+        <MarkedTitle title={check.title} phrases={check.baitPhrases} />
+        {check.host !== null && (
+          <Text testID="result-host" variant="detail" numberOfLines={2} className="text-muted">
+            {joinFacts(check.host, check.author)}
+          </Text>
+        )}
+      </Column>
+    </View>
+  );
+}
+
+function FadeToPage() {
+  return (
+    <View className="absolute -inset-px">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0.25" stopColor={colors.page} stopOpacity={0} />
+            <Stop offset="0.55" stopColor={colors.page} stopOpacity={0.35} />
+            <Stop offset="0.82" stopColor={colors.page} stopOpacity={0.85} />
+            <Stop offset="1" stopColor={colors.page} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#fade)" />
+      </Svg>
+    </View>
+  );
+}

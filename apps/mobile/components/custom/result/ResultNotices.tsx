@@ -1,0 +1,35 @@
+import type { ScoredCheck } from '@forelook/contract';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/notice';
+import { formatAge } from '@/lib/format/time';
+import { useDaysLeft } from '@/lib/history/use-days-left';
+import { useTrackRecord } from '@/lib/reflections/use-track-record';
+
+export function ResultNotices({ check, repeat }: { check: ScoredCheck; repeat: boolean }) {
+  const { t } = useTranslation();
+  const record = useTrackRecord(check);
+  const daysLeft = useDaysLeft(check);
+  const mostlyRegretted = record !== null && record.regrets * 2 >= record.total;
+  return (
+    <>
+      {repeat && (
+        <Notice
+          testID="result-repeat"
+          icon="history"
+          text={t('result.repeat', { age: formatAge(check.createdAt) })}
+        />
+      )}
+      {record && (
+        <Notice
+          testID="result-track-record"
+          icon={mostlyRegretted ? 'regret' : 'pleased'}
+          color={mostlyRegretted ? 'poor' : 'soft'}
+          text={t('result.trackRecord', { regrets: record.regrets, total: record.total })}
+        />
+      )}
+      {daysLeft !== null && (
+        <Notice icon="calendar" color="fair" text={t('history.leaves', { count: daysLeft })} />
+      )}
+    </>
+  );
+}
