@@ -1,0 +1,62 @@
+import type { Topic } from '../causes';
+import type { SiteKind } from '../lexicon/sites';
+
+/** What to call it, and the lowest and highest Value that it can account for. */
+export type Subject = [name: string, from: number, to: number];
+
+export const TOPIC_SUBJECTS: Record<Topic, Subject> = {
+  how_to: ['a practical guide', 50, 100],
+  recipe: ['about cooking', 50, 100],
+  lesson: ['a lesson or talk', 55, 100],
+  explainer: ['sets out to explain', 52, 100],
+  research: ['draws on research', 52, 100],
+  reference: ['reference material', 55, 100],
+  analysis: ['takes a closer look', 55, 100],
+  programming: ['about software', 50, 100],
+  science: ['about science or maths', 50, 100],
+  health: ['about health', 45, 100],
+  money: ['about money matters', 48, 100],
+  history: ['about history or ideas', 52, 100],
+  craft: ['about a craft or skill', 48, 100],
+  advice: ['advice on life or work', 35, 70],
+  technology: ['about technology', 35, 70],
+  business: ['about business', 35, 70],
+  politics: ['about politics', 0, 64],
+  news: ['current affairs', 38, 70],
+  incident: ['news of a crime or disaster', 20, 55],
+  review: ['a review or comparison', 38, 70],
+  interview: ['a conversation', 35, 80],
+  opinion: ['argues a view', 30, 70],
+  culture: ['about books or the arts', 42, 80],
+  music: ['music', 35, 64],
+  travel: ['about travel or eating out', 35, 64],
+  sport: ['sports coverage', 0, 48],
+  gaming: ['about video games', 0, 44],
+  screen: ['screen entertainment', 0, 44],
+  promotion: ['sounds like a sales pitch', 0, 44],
+  easy_money: ['dangles an easy win', 0, 40],
+  light_list: ['a light round-up', 0, 40],
+  gossip: ['sounds like gossip', 0, 30],
+  stunt: ['a stunt or reaction', 0, 34],
+  quiz: ['a quiz or guessing game', 0, 30],
+  joke: ['made for a quick laugh or like', 0, 38],
+  cute: ['a cute moment', 0, 32],
+  rant: ['sounds like a rant', 0, 28],
+  personal: ['a personal update', 0, 34],
+};
+
+export const SITE_SUBJECTS: Partial<Record<SiteKind, Subject>> = {
+  scholarly: ['from an academic site', 55, 100],
+  reference: ['from a reference or public-service site', 50, 100],
+  technical: ['from a site for developers', 50, 100],
+  science: ['from a science publication', 50, 100],
+  long_form: ['from a site known for long reads', 52, 100],
+  practical: ['from a site of guides or recipes', 50, 100],
+  news: ['from a news site', 35, 70],
+  gadgets: ['from a tech news site', 30, 66],
+  commentary: ['from a political commentary site', 0, 46],
+  showbiz: ['from a tabloid or celebrity site', 0, 38],
+  viral: ['from a site of viral fare', 0, 38],
+  entertainment: ['from a sport or entertainment site', 0, 46],
+  shop: ['a shop page', 0, 44],
+};
