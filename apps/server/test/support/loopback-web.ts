@@ -35,7 +35,17 @@ export async function startLoopbackWeb(initial: Record<string, LoopbackPage> = {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
 
-  const network: Network = {
+  async function close() {
+    server.close().closeAllConnections();
+    await once(server, 'close');
+  }
+
+  return { network: loopbackNetwork(port), port, requests, serve, close };
+}
+
+/** Leads every address to one loopback port, without TLS. */
+export function loopbackNetwork(port: number): Network {
+  return {
     resolve: async () => [PUBLIC_ADDRESS],
     async dial() {
       const socket = connect({ port, host: '127.0.0.1', noDelay: true });
@@ -43,13 +53,6 @@ export async function startLoopbackWeb(initial: Record<string, LoopbackPage> = {
       return socket;
     },
   };
-
-  async function close() {
-    server.close().closeAllConnections();
-    await once(server, 'close');
-  }
-
-  return { network, requests, serve, close };
 }
 
 export function reply(
