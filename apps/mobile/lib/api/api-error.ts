@@ -29,3 +29,9 @@ export class ApiError extends Error {
     return this.status < 500 && ![401, 408, 429].includes(this.status);
   }
 }
+
+/** For `catch`, where "not found" is an answer and not a failure. */
+export function nullIfMissing(error: unknown): null {
+  if (ApiError.from(error).code === 'not_found') return null;
+  throw error;
+}

@@ -7,7 +7,7 @@ import {
 } from '@forelook/contract';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
-import { ApiError } from '@/lib/api/api-error';
+import { ApiError, nullIfMissing } from '@/lib/api/api-error';
 import { ignore } from '@/lib/async/lane';
 import { createLifetime, type Lifetime } from '@/lib/async/lifetime';
 import type { LocalThumbnails } from '@/lib/images/local-thumbnails';
@@ -73,7 +73,7 @@ export function createRunner({ api, emit, lifetime }: UserBase, parts: Parts) {
   /** Cancels the last request, or learns that it had already ended. */
   async function settle(ticket: Ticket) {
     const sent = ticket.unsettled;
-    if (sent) conclude(ticket, sent, await api.cancelCheck(sent.id));
+    if (sent) conclude(ticket, sent, await api.cancelCheck(sent.id).catch(nullIfMissing));
   }
 
   function followStage(ticket: Ticket, attempt: Lifetime, id: string) {
@@ -139,7 +139,7 @@ export function createRunner({ api, emit, lifetime }: UserBase, parts: Parts) {
   /** The job that is being read or scored. */
   const running = () => (shown && !shown.attempt.signal.aborted ? shown.job : null);
 
-  function cancel() {
+  function abandon() {
     const ticket = shown;
     hide();
     if (ticket) settle(ticket).catch(ignore);
@@ -148,9 +148,13 @@ export function createRunner({ api, emit, lifetime }: UserBase, parts: Parts) {
   return {
     store,
     running,
-    cancel,
+    cancel() {
+      const unseen = store.getState().run?.check;
+      abandon();
+      if (unseen) emit({ type: 'finished_anyway', id: unseen.id });
+    },
     start(job: Job) {
-      cancel();
+      abandon();
       shown = { job, attempt: createLifetime(), unsettled: null };
       void tryOnce(shown);
       emit({ type: 'checking' });
@@ -162,7 +166,7 @@ export function createRunner({ api, emit, lifetime }: UserBase, parts: Parts) {
     },
     /** Puts away a run that has ended. One that has started since is left alone. */
     dismiss() {
-      if (!running()) cancel();
+      if (!running()) abandon();
     },
   };
 }

@@ -2,7 +2,7 @@ import { type Goal, type GoalForm, type GoalPatch, goalSchema } from '@forelook/
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { createStore } from 'zustand';
-import { ApiError } from '@/lib/api/api-error';
+import { nullIfMissing } from '@/lib/api/api-error';
 import type { UserBase } from '@/lib/runtime/base';
 import { refresherOf } from '@/lib/stores/refresher';
 
@@ -37,9 +37,7 @@ export function createGoals({ api, shelf }: UserBase) {
       edit((goals) => goals.map((other) => (other.id === id ? goal : other)));
     },
     async remove(id: string): Promise<void> {
-      await api.deleteGoal(id).catch((error: unknown) => {
-        if (ApiError.from(error).code !== 'not_found') throw error;
-      });
+      await api.deleteGoal(id).catch(nullIfMissing);
       edit((goals) => goals.filter((other) => other.id !== id));
     },
   };

@@ -2,14 +2,13 @@ import {
   CHECK_TIMEOUT_MS,
   DAY_MS,
   HISTORY_DAYS,
-  isScored,
   LAPSE_GRACE_DAYS,
   type Profile,
 } from '@forelook/contract';
 import { SaveFormat } from 'expo-image-manipulator';
 import { z } from 'zod';
 import { createStore } from 'zustand';
-import { ApiError } from '@/lib/api/api-error';
+import { nullIfMissing } from '@/lib/api/api-error';
 import { ignore } from '@/lib/async/lane';
 import type { UserProfile } from '@/lib/auth/profile';
 import type { Cache } from '@/lib/history/cache';
@@ -62,11 +61,16 @@ export function createLocalThumbnails(base: UserBase, profile: UserProfile, cach
     setAll(all().filter(([, { path }]) => !paths.has(path)));
   }
 
-  function exists(checkId: string): Promise<boolean> {
-    return api.check(checkId).then(isScored, (error: unknown) => {
-      if (ApiError.from(error).code === 'not_found') return false;
-      throw error;
-    });
+  /** Never while its check may be hidden or still on its way: the server finds neither. */
+  function isInDoubt({ madeAt, confirmed }: Kept): boolean {
+    if (madeAt < removedBefore(profile.store.getState().profile)) return true;
+    const hasArrived = madeAt < Date.now() - 2 * CHECK_TIMEOUT_MS;
+    return !confirmed && hasArrived && madeAt > profile.historyStart() + DAY_MS;
+  }
+
+  async function exists(checkId: string): Promise<boolean> {
+    if (cache.store.getState().rows.has(checkId)) return true;
+    return (await api.check(checkId).catch(nullIfMissing))?.status === 'scored';
   }
 
   return {
@@ -88,18 +92,13 @@ export function createLocalThumbnails(base: UserBase, profile: UserProfile, cach
     },
     /** For when syncing starts over, and so may have missed deletions. */
     doubtAll: () => setAll(all().map(([id, kept]) => [id, { ...kept, confirmed: false }])),
+    /** Removes the thumbnails whose checks went without a word, or were never scored. */
     async sweep(): Promise<void> {
-      const gone = removedBefore(profile.store.getState().profile);
       const found = new Set<string>();
-      for (const [id, { madeAt, confirmed }] of all()) {
-        // The server says "not found" of a hidden check too, and of one that is still on its way.
-        const canAsk =
-          madeAt > profile.historyStart() + DAY_MS && madeAt < Date.now() - 2 * CHECK_TIMEOUT_MS;
-        if (madeAt < gone) remove([id]);
-        else if (confirmed) continue;
-        else if (cache.store.getState().rows.has(id) || (canAsk && (await exists(id))))
-          found.add(id);
-        else if (canAsk) remove([id]);
+      for (const [id, kept] of all()) {
+        if (!isInDoubt(kept)) continue;
+        if (await exists(id)) found.add(id);
+        else remove([id]);
       }
       if (found.size === 0) return;
       setAll(all().map(([id, kept]) => [id, found.has(id) ? { ...kept, confirmed: true } : kept]));
