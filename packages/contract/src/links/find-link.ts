@@ -9,7 +9,7 @@ const BARE_LINK_REACH = 5000;
 /** Marks that editors and messengers slip into text. Joiners stay: Persian paths hold them. */
 const INVISIBLE = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Latin text as East Asian keyboards type it. */
-const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ]{1,63}[．：][！-～]+/g;
+const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ][！-～]+/g;
 const WEB_SCHEME = /https?:[/\\]{1,3}(?![/\\]|https?:\/\/)/i;
 const OPAQUE_SCHEME = /^(?:javascript|data|blob|file|mailto|tel|sms|intent|magnet|view-source):\S/;
 const OTHER_SCHEME = /[a-z]:\/\/|^[a-z][a-z\d+.-]*:\S+$|^https?(?::|\/\/)/i;
@@ -83,7 +83,7 @@ type FoundLink = { link: string } | { error: 'no_link' | 'invalid_url' };
 export function findLink(input: string): FoundLink {
   const text = input
     .replace(INVISIBLE, '')
-    .replace(FULL_WIDTH, (typed) => typed.normalize('NFKC'))
+    .replace(FULL_WIDTH, (typed) => (typed.includes('．') ? typed.normalize('NFKC') : typed))
     .replace(/&amp;/g, '&')
     .trim();
   if (OPAQUE_SCHEME.test(text)) return { error: 'invalid_url' };

@@ -8,7 +8,7 @@ import { structureOf } from './structure';
 /** Fewer words than this, title and description included, are nothing to judge by. */
 const MIN_WORDS = 4;
 /** A page without a headline of its own needs this much text. */
-const MIN_UNTITLED_WORDS = 50;
+const MIN_UNTITLED_WORDS = 100;
 /** With less text than this, a page that declares a recording is about the recording. */
 const CAPTION_WORDS = 300;
 
@@ -20,7 +20,8 @@ export function readArticle(page: Page): Content | undefined {
   const text = textOf(page);
 
   const isHomePage = url.pathname === '/' && !url.search && headline.text !== '';
-  if (headline.isSiteName && !isHomePage && main.words < MIN_UNTITLED_WORDS) return undefined;
+  if (headline.isSiteName && !isHomePage && tags.outline.words < MIN_UNTITLED_WORDS)
+    return undefined;
   if (
     countWords(`${headline.text} ${description}`) + main.words < MIN_WORDS &&
     !tags.meta('og:title')

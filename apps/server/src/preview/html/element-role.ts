@@ -7,7 +7,7 @@ export type Attributes = Record<string, string | undefined>;
 export type Role = 'plain' | 'body' | 'content' | 'clutter' | 'comments' | 'ad' | 'feed';
 
 const words = (list: string) =>
-  new RegExp(`(?:^|[^a-z])(?:${list.trim().split(/\s+/).join('|')})(?![a-z])`);
+  new RegExp(`(?:^|[^a-z\\d])(?:${list.trim().split(/\s+/).join('|')})(?!\\d*[a-z])`);
 
 /** The first row that matches a class or id decides. */
 const ROLES_BY_NAME: [Role, RegExp][] = [
@@ -32,6 +32,7 @@ const INCIDENTAL_NAME =
 const CLUTTER_TAGS = new Set([
   'nav',
   'aside',
+  'header',
   'footer',
   'dialog',
   'figcaption',
@@ -40,6 +41,8 @@ const CLUTTER_TAGS = new Set([
 ]);
 const CLUTTER_ARIA = /^(?:navigation|complementary|contentinfo|banner|dialog|alertdialog|menu)$/;
 const HIDING_STYLE = /display:\s*none|visibility:\s*hidden/;
+/** Hidden only until React's stream places it, or until the reader unfolds it. */
+const SHOWN_LATER = /^(?:S:\w+|until-found)$/;
 const MAX_NAME_LENGTH = 400;
 
 function roleOfNames(names: string): Role {
@@ -66,9 +69,14 @@ export function createRoleJudge(): (tag: string, attributes: Attributes) => Role
   return (tag, { class: classes, id, itemprop, slot, role: aria, style, hidden }) => {
     if (tag === 'html' || tag === 'body' || tag === 'main') return 'plain';
     if (itemprop?.includes('articleBody') || slot === 'text-body') return 'body';
-    const role = named(classes) ?? named(id) ?? (tag.includes('-') ? named(tag) : undefined);
+    // A heading's id repeats its words, whatever they are about.
+    const ownName = tag.includes('-') ? tag : /^h\d$/.test(tag) ? undefined : id;
+    const role = named(classes) ?? named(ownName);
     if (role && role !== 'content') return role;
-    const isHidden = hidden !== undefined || (style !== undefined && HIDING_STYLE.test(style));
+    const isHidden =
+      hidden === undefined
+        ? style !== undefined && HIDING_STYLE.test(style)
+        : !SHOWN_LATER.test(id ?? hidden);
     const isClutter = CLUTTER_TAGS.has(tag) || (aria !== undefined && CLUTTER_ARIA.test(aria));
     return isHidden || isClutter ? 'clutter' : (role ?? 'plain');
   };

@@ -5,7 +5,7 @@ import type { Page } from './page';
 
 /** What sites put between a headline, a section and their own name. It is captured for rejoining. */
 const SEPARATOR =
-  /( (?:[-–—:/\\·•»«›>~✩★]|::|--|\/\/) | ?[|｜] ?|(?<=[\u3040-\u9fff！？」）])[：_－-])/;
+  /( (?:[-–—:/\\·•»«›>~*✩★]|::|--|\/\/) | ?[|｜ㅣ] ?|(?<=[\u3040-\u9fff！？」）])(?:--|[：_－-]))/;
 const MAX_HEADINGS = 30;
 const MAX_PARTS = 12;
 const MAX_NAME_WORDS = 4;
@@ -80,11 +80,17 @@ export function withoutSiteName(title: string, names: string[]): string {
 /** The start or end of a title that the page also shows as a heading. */
 function partShownAsHeading(title: string, headings: Heading[]): string | undefined {
   const cuts = cutsOf(title);
-  const parts = [title, ...cuts.map(({ head }) => head), ...cuts.map(({ tail }) => tail)];
+  const isLarge = (part: string) => part.length >= title.length / 3;
+  const heads = cuts.filter(
+    ({ head, tail }) => isLarge(head) || countWords(tail) <= MAX_NAME_WORDS,
+  );
+  const parts = [
+    title,
+    ...heads.map(({ head }) => head),
+    ...cuts.map(({ tail }) => tail).filter(isLarge),
+  ];
   const shown = new Set(headings.map(({ text }) => lettersOf(text)));
-  return parts
-    .filter((part) => part.length >= title.length / 3 && shown.has(lettersOf(part)))
-    .sort((a, b) => b.length - a.length)[0];
+  return parts.filter((part) => shown.has(lettersOf(part))).sort((a, b) => b.length - a.length)[0];
 }
 
 /** With nothing else to go by, a short last part is a section or the site's name. */

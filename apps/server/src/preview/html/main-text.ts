@@ -30,8 +30,10 @@ const MIN_PROSE_WORDS = 8;
 const MAX_LINK_SHARE = 0.7;
 const DEPTH_DECAY = 0.5;
 const TRUST = { body: 3, content: 2, clutter: 0.25, comments: 0.05 };
-/** A wider box is taken when it adds this much prose, after its noise is deducted. */
-const MIN_GAIN = 0.3;
+/** A wider box is taken when it adds this share of prose, after its noise is deducted. */
+const MIN_GAIN = { usual: 0.45, pastNamedContent: 1 };
+/** An `<article>` with the headline and this much prose is the item, whatever lies beside it. */
+const OWN_ARTICLE_WORDS = 100;
 
 function isMostlyLinks({ words, linkWords }: Block): boolean {
   return linkWords > words * MAX_LINK_SHARE;
@@ -82,7 +84,14 @@ function tallyBoxes({ boxes, blocks }: Outline): Tally[] {
     parent.nearProse += tally.nearProse * (isOnlyWrapping ? 1 : DEPTH_DECAY);
   }
 
-  for (const tally of tallies) tally.trust = trustOf(tally);
+  const own = tallies.find(
+    (tally) =>
+      tally.box.tag === 'article' && tally.holdsHeadline && tally.prose >= OWN_ARTICLE_WORDS,
+  )?.box;
+  for (const tally of tallies) {
+    if (own && (tally.box.start >= own.end || tally.box.end <= own.start)) tally.clutter = true;
+    tally.trust = trustOf(tally);
+  }
   return tallies;
 }
 
@@ -103,8 +112,9 @@ function findContainer(tallies: Tally[]): Tally {
   let best = tallies.reduce((a, b) => (weight(b) > 0 && weight(b) >= weight(a) ? b : a));
   for (let inner = best; inner.parent && !inner.clutter; inner = inner.parent) {
     if (inner.holdsHeadline && (inner.box.tag === 'article' || inner.box.tag === 'main')) break;
-    const { prose, noise } = inner.parent;
-    if (prose - best.prose - (noise - best.noise) > best.prose * MIN_GAIN) best = inner.parent;
+    const { prose, noise, trust } = inner.parent;
+    const minGain = trust < best.trust ? MIN_GAIN.pastNamedContent : MIN_GAIN.usual;
+    if (prose - best.prose - (noise - best.noise) > best.prose * minGain) best = inner.parent;
   }
   return best;
 }

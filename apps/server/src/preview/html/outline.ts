@@ -45,6 +45,7 @@ export class Outline {
   };
   readonly boxes = [this.root];
   readonly blocks: Block[] = [];
+  words = 0;
   adSlots = 0;
   hasFeed = false;
 
@@ -125,6 +126,7 @@ export class Outline {
     const words = countWords(text);
     if (words > 0)
       this.blocks.push({ box, text, words, linkWords: Math.min(words, linkWords), links });
+    this.words += words;
     this.text = '';
     this.linkWords = 0;
     if (words > 0 || !this.inLink) this.links = [];

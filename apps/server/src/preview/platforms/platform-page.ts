@@ -1,9 +1,10 @@
 import { itemIdOf, type Platform } from '@forelook/contract';
 import { authorOf, descriptionOf, durationOf, imageOf, textOf } from '../html/details';
-import { firstHeadingOf } from '../html/headline';
+import type { Box } from '../html/outline';
 import type { Page } from '../html/page';
 import { mergeContent } from '../merge-content';
 import type { Content } from '../preview';
+import { cleanLine } from '../text';
 import { quotedPost, withoutAdditions } from './post-text';
 import { readYouTubeData } from './youtube';
 
@@ -13,9 +14,9 @@ function brandingOf({ name, hosts }: Platform) {
   const brand = `(?:${[name, ...labels].join('|')})`;
   return {
     mention: new RegExp(`\\b${brand}\\b`, 'i'),
-    /** `Kittens - YouTube`, `Chats - Vidéo Dailymotion`, `Dawn on Vimeo` */
+    /** `Kittens - YouTube`, `Chats - Vidéo Dailymotion`, `Finals - ann on Twitch` */
     suffix: new RegExp(
-      `(?:(?:^| )[-–—|/•·] (?:vid[eé]o )?| on )${brand}(?: photos and videos)?$`,
+      `(?:(?:^| )[-–—|/•·] (?:vid[eé]o |\\w+ on )?|(?<=\\)) on )${brand}(?: photos and videos)?$`,
       'i',
     ),
     /** `Instagram`, `TikTok - Make Your Day`, `x.com` */
@@ -71,14 +72,15 @@ function readUntitledPost(page: Page, branding: Branding): Content {
   return { title: text ?? wordless, author: linked.author || name };
 }
 
-function readTitledPage(page: Page, branding: Branding, isPost: boolean): Content {
-  const { main, linked } = page;
-  const hasBody = main.declared || (linked.isWriting && !isPost);
+function readTitledPage(page: Page, branding: Branding): Content {
+  const { tags, main } = page;
+  const isInPost = ({ tag, parent }: Box) => tag === 'h1' && /article|post/.test(parent?.tag ?? '');
+  const heading = tags.outline.blocks.find(({ box }) => isInPost(box));
   return {
-    title: ownTitle(page, branding) || (isPost ? firstHeadingOf(page) : ''),
+    title: ownTitle(page, branding) || cleanLine(heading?.text),
     description: withoutAdditions(descriptionOf(page)),
     author: authorOf(page),
-    ...(hasBody && { text: textOf(page), words: main.words }),
+    ...(main.declared && { text: textOf(page), words: main.words }),
   };
 }
 
@@ -86,11 +88,11 @@ function readTitledPage(page: Page, branding: Branding, isPost: boolean): Conten
 export function readPlatformPage(page: Page, platform: Platform): Content | undefined {
   const branding = brandingOf(platform);
   const isItem = itemIdOf(page.url) !== undefined;
-  const isPost = isItem && platform.sourceType === 'social';
+
   const tagged = {
-    ...(isPost && platform.untitled
+    ...(isItem && platform.untitled
       ? readUntitledPost(page, branding)
-      : readTitledPage(page, branding, isPost)),
+      : readTitledPage(page, branding)),
     imageUrl: imageOf(page),
     durationSeconds: durationOf(page),
     live: page.linked.live || undefined,

@@ -24,6 +24,8 @@ const BLANK_WORDS = 25;
 /** A title this long is a headline, not a site's name. */
 const HEADLINE_WORDS = 5;
 
+const TITLE_SEPARATOR = / [-–—|/•·] |: /;
+
 const straightened = (text: string) => text.replaceAll('’', "'");
 
 export function wallAtAddress(url: URL): Wall | undefined {
@@ -33,13 +35,13 @@ export function wallAtAddress(url: URL): Wall | undefined {
 
 function wallInTitles(titles: string[]): Wall | undefined {
   const parts = titles.flatMap((title) =>
-    [title, ...title.split(/ [-–—|/•·] |: /)].map(straightened),
+    [title, ...title.split(TITLE_SEPARATOR)].map(straightened),
   );
   return SIGNS.find(({ title }) => parts.some((part) => title.test(part)))?.wall;
 }
 
 function wallInBody({ html, tags, main }: Page, text: string): Wall | undefined {
-  const isBlank = main.words < BLANK_WORDS;
+  const isBlank = main.words < BLANK_WORDS && tags.outline.words < NOTICE_WORDS;
   const signs = SIGNS.find(
     (row) => row.text.test(straightened(text)) || (isBlank && row.source?.test(html)),
   );
@@ -80,14 +82,15 @@ export function findWall(page: Page, content: Content): Wall | undefined {
   const isSigned = linked.isWriting || tags.meta('article:published_time') !== '';
   if (isSigned && main.words >= SIGNED_ARTICLE_WORDS) return undefined;
 
-  const canonical = tags.canonical ? toWebUrl(tags.canonical, url.href) : null;
+  const canonical = toWebUrl(tags.canonical ?? tags.meta('og:url'), url.href);
   const byAddress = wallAtAddress(url) ?? (canonical ? wallAtAddress(canonical) : undefined);
   // Consent screens can be as long as articles. They carry the address to go on to.
   if (main.words >= ARTICLE_WORDS) return url.search ? byAddress : undefined;
   if (byAddress) return byAddress;
 
-  // A post may say anything, so the page's own title is tried and not the post's text.
-  const title = itemIdOf(url) ? tags.meta('og:title') || content.title : content.title;
+  // A post may say anything, so the start of the page's own title is tried and not the post's text.
+  const ownTitle = itemIdOf(url) && tags.meta('og:title').split(TITLE_SEPARATOR)[0];
+  const title = ownTitle || content.title;
   const byTitle = SIGNS.find((row) => row.title.test(straightened(title)))?.wall;
   if (byTitle) return byTitle;
 
