@@ -1,4 +1,5 @@
 import { assessPreview } from './built-in/assess';
+import { shippedWeights } from './built-in/learned/weights';
 import { assessImage } from './image/assess-image';
 import { createImageReader } from './image/read-image';
 import type { LanguageModelSettings } from './language-model/chat';
@@ -9,6 +10,8 @@ export function createScorer(
   languageModel?: LanguageModelSettings,
   options: LanguageModelOptions = {},
 ): Scorer {
+  // Loaded now, so that a missing file stops the server and not somebody's first check.
+  shippedWeights();
   const images = createImageReader();
   const builtIn: Scorer = {
     async scorePreview(preview, signal) {
