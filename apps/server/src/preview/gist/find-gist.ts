@@ -3,65 +3,66 @@ import type { Preview } from '../preview';
 import { countWords } from '../text';
 import { readHeadline, termsOf, type Headline } from './headline';
 import { sentencesOf, type Sentence } from './sentences';
-import { CAUSE, isChatter, isDependent, isQuotable, isReveal } from './signs';
+import {
+  givesCause,
+  isChatter,
+  isDependent,
+  isNegative,
+  isQuotable,
+  isReveal,
+  isTurn,
+} from './signs';
 
-/** A plain headline is answered at the top of its page. Any other may be answered far down. */
-const OPENING_LENGTH = 2000;
+/** A plain headline is answered at the top of its page. An open one may be answered far down. */
+const OPENING_LENGTH = 2500;
 const SEARCHED_LENGTH = 9000;
 const OPENING_SENTENCES = 10;
 
-const GOOD_FROM = 1;
-/** A second sentence is added only while the gist stays short enough to take in at a glance. */
-const ROOM_FOR_TWO = 300;
-
-interface Candidate {
-  sentence: Sentence;
-  merit: number;
-}
+const GOOD_FROM = 1.1;
+/** A description is often written for search engines, so the page's own text is preferred. */
+const DESCRIPTION_HANDICAP = 0.5;
+/** How many words of meaning, beyond the headline's own, make a sentence worth quoting alone. */
+const TELLING_FROM = 4;
+/** Past this length a second sentence is added only if the first says little that is new. */
+const AT_A_GLANCE = 300;
 
 /** Up to two consecutive sentences of the page that answer its headline, or null if none does. */
-export function findGist({
-  sourceType,
-  title,
-  text = '',
-  description = '',
-}: Preview): string | null {
+export function findGist(preview: Preview): string | null {
+  const { sourceType, title, text = '', description = '' } = preview;
   if (sourceType === 'social' || sourceType === 'image') return null;
   const headline = readHeadline(title);
   if (headline.isList) return null;
 
-  const body = text.slice(
-    0,
-    headline.withholds || headline.asks ? SEARCHED_LENGTH : OPENING_LENGTH,
-  );
-  // The mark keeps a cut from passing for the end of a sentence.
-  const sources = [body.length < text.length ? `${body}-` : body, description];
-  const candidates = sources
-    .flatMap((source) => sentencesOf(source).map((each, place) => weigh(each, place, headline)))
-    .filter(({ merit }) => merit >= GOOD_FROM)
-    .sort((a, b) => b.merit - a.merit);
+  const weigh = (source: string, handicap: number) =>
+    sentencesOf(source, title).map((sentence, place) => {
+      return { sentence, merit: meritOf(sentence, place, headline) - handicap };
+    });
+  const body = text.slice(0, headline.asks ? SEARCHED_LENGTH : OPENING_LENGTH);
+  const candidates = [
+    // The dash keeps a cut from passing for the end of a sentence.
+    ...weigh(body.length < text.length ? `${body}-` : body, 0),
+    ...weigh(description, DESCRIPTION_HANDICAP),
+  ].filter(({ merit }) => merit >= GOOD_FROM);
 
-  for (const { sentence } of candidates) {
+  for (const { sentence } of candidates.sort((a, b) => b.merit - a.merit)) {
     const passage = passageAround(sentence, headline);
-    if (passage && passage.length <= MAX_GIST_LENGTH) return passage;
+    if (passage && (!headline.denies || isNegative(passage))) return passage;
   }
   return null;
-}
-
-function weigh(sentence: Sentence, place: number, headline: Headline): Candidate {
-  return { sentence, merit: meritOf(sentence, place, headline) };
 }
 
 function meritOf(sentence: Sentence, place: number, headline: Headline): number {
   const { text } = sentence;
   if (text.length > MAX_GIST_LENGTH) return 0;
-  const reveals = (headline.withholds || headline.asks) && givesThePoint(sentence, headline);
-  const explains = headline.asksWhy && CAUSE.test(text);
+  const reveals = announcesPoint(text, headline) || cueOf(sentence, headline) !== null;
+  const explains = headline.asksWhy && givesCause(text);
   if (!reveals && !explains && (headline.withholds || place >= OPENING_SENTENCES)) return 0;
 
   const { shared, fresh, repeats } = compare(text, headline);
   if (repeats || !isQuotable(text)) return 0;
-  if (!reveals && (shared === 0 || fresh < 4 || countWords(text) < 8)) return 0;
+  const isOffTopic = shared < (explains || headline.terms.size <= 3 ? 1 : 2);
+  const isSlight = fresh < TELLING_FROM || countWords(text) < 8;
+  if (!reveals && (isOffTopic || isSlight || isChatter(text))) return 0;
 
   const relevance = Math.min(1, shared / Math.min(4, headline.terms.size || 1));
   return (
@@ -69,16 +70,20 @@ function meritOf(sentence: Sentence, place: number, headline: Headline): number 
     0.6 / (1 + place / 2) +
     0.3 * Math.min(1, fresh / 10) +
     (/\d/.test(text) ? 0.1 : 0) +
-    (reveals ? 1 : 0) +
+    (reveals ? 1.1 : 0) +
     (explains ? 0.6 : 0) -
-    (isChatter(text) && !reveals ? 0.6 : 0) -
-    (isDependent(text) && !reveals ? 0.3 : 0)
+    (!reveals && isDependent(text) ? 0.3 : 0)
   );
 }
 
-function givesThePoint({ text, previous }: Sentence, { naming }: Headline): boolean {
-  const answersCue = previous && previous.text.endsWith('?') && countWords(previous.text) <= 4;
-  return isReveal(answersCue ? previous.text : text) || Boolean(naming?.test(text));
+function announcesPoint(text: string, { asks, naming }: Headline): boolean {
+  return asks && (isReveal(text) || Boolean(naming?.test(text)));
+}
+
+/** The brief question that a sentence answers, such as "Her secret?". */
+function cueOf({ previous }: Sentence, headline: Headline): string | null {
+  const cue = previous?.text ?? '';
+  return cue.endsWith('?') && countWords(cue) <= 4 && announcesPoint(cue, headline) ? cue : null;
 }
 
 function compare(text: string, headline: Headline) {
@@ -88,19 +93,29 @@ function compare(text: string, headline: Headline) {
   return { shared, fresh, repeats: fresh <= shared * 0.7 };
 }
 
-/** The sentence with the neighbour that it needs, or that adds to it. */
-function passageAround({ text, previous, next }: Sentence, headline: Headline): string | null {
-  const fits = (neighbour: Sentence) =>
-    isQuotable(neighbour.text) && !compare(neighbour.text, headline).repeats;
+/** The sentence with the neighbour that it needs or gains by. Null if it cannot stand either way. */
+function passageAround(sentence: Sentence, headline: Headline): string | null {
+  const { text, previous, next } = sentence;
+  const cue = cueOf(sentence, headline);
+  if (cue) return joined(cue, text, MAX_GIST_LENGTH);
 
-  if (isDependent(text) && !isReveal(text)) {
-    const standsAlone = previous && fits(previous) && !isDependent(previous.text);
-    return standsAlone ? joined(previous.text, text) : null;
+  const fits = (neighbour: string) =>
+    countWords(neighbour) >= 4 && isQuotable(neighbour) && !compare(neighbour, headline).repeats;
+  const reveals = announcesPoint(text, headline);
+  if (!reveals && isDependent(text)) {
+    const standsAlone = previous && fits(previous.text) && !isDependent(previous.text);
+    return standsAlone ? joined(previous.text, text, MAX_GIST_LENGTH) : null;
   }
-  const hasRoom = next && text.length + next.text.length < ROOM_FOR_TWO;
-  return hasRoom && fits(next) && !isChatter(next.text) ? joined(text, next.text) : text;
+
+  const { shared, fresh } = compare(text, headline);
+  const adds = next && fits(next.text) && (reveals || !isChatter(next.text));
+  const isSetUp = !reveals && shared < headline.terms.size * 0.6 && isTurn(next?.text ?? '');
+  const room = isSetUp || fresh < 2 * shared ? MAX_GIST_LENGTH : AT_A_GLANCE;
+  const both = adds && joined(text, next.text, room);
+  return both || (fresh >= TELLING_FROM && !isSetUp ? text : null);
 }
 
-function joined(first: string, second: string): string {
-  return /[。」』]$/.test(first) ? first + second : `${first} ${second}`;
+function joined(first: string, second: string, maxLength: number): string | null {
+  const passage = /[。」』]$/.test(first) ? first + second : `${first} ${second}`;
+  return passage.length <= maxLength ? passage : null;
 }

@@ -10,8 +10,11 @@ export interface Headline {
   withholds: boolean;
   /** It promises a list, which no two sentences can stand for. */
   isList: boolean;
+  /** It leaves a question open, in so many words or by teasing. */
   asks: boolean;
   asksWhy: boolean;
+  /** It says that something is not so. A quotation that denies nothing may say the opposite. */
+  denies: boolean;
   /** Finds the sentence that names what the headline only points at: "this fruit", "one habit". */
   naming?: RegExp;
 }
@@ -34,26 +37,31 @@ export function termsOf(text: string): Set<string> {
   );
 }
 
-const POINTER = /\b(?:this|the one|one (?:simple|weird|common|small|little))((?: [a-z]+){1,3})/;
+const POINTER =
+  /\b(?:this|the one|one (?:simple|weird|common|small|little)) ([a-z]+(?: [a-z]+){0,2})/;
 
 export function readHeadline(title: string): Headline {
   const tokens = tokenize(title);
   const plain = foldForSearch(title);
-  const pointedAt = (POINTER.exec(plain)?.[1]?.trim().split(' ') ?? []).filter(
-    (word) => !STOP_WORDS.has(word),
-  );
+  const gaps = findPhraseHooks(tokens).filter(({ kind }) => kind === 'withholds');
+  const naming = namingOf(plain);
   return {
     terms: termsOf(title),
-    withholds: findPhraseHooks(tokens).some(({ kind, strong }) => strong && kind === 'withholds'),
+    withholds: gaps.some(({ strong }) => strong),
     isList: findList(tokens).some(({ strong }) => strong),
-    asks: /\?|\b(?:why|how|what|secret|truth|reason|this|por que)\b/.test(plain),
+    asks: gaps.length > 0 || naming !== undefined || /\?|\b(?:why|what)\b/.test(plain),
     asksWhy: /\b(?:why|reason|por que|razon)\b/.test(plain),
-    naming:
-      pointedAt.length > 0
-        ? new RegExp(
-            `^(?:the|that) (?:\\w+ )?(?:${pointedAt.join('|')})(?: in question)?(?: is| was|:)`,
-            'i',
-          )
-        : undefined,
+    denies: gaps.length === 0 && /(?:\bnot|n't)\b/.test(plain),
+    naming,
   };
+}
+
+function namingOf(title: string): RegExp | undefined {
+  const words = POINTER.exec(title)?.[1]?.split(' ') ?? [];
+  const nouns = words.filter((word) => !STOP_WORDS.has(word)).join('|');
+  if (!nouns) return undefined;
+  return new RegExp(
+    String.raw`^(?:the|that) (?:\w+ ){0,2}(?:${nouns})(?:[:?]|(?: in question| that .+?)? (?:is|was)\b)`,
+    'i',
+  );
 }
