@@ -12,6 +12,7 @@ export interface User extends ProfileRow {
 
 export interface SignedInRequest extends FastifyRequest {
   user: User;
+  token: string;
 }
 
 /** A route that declares nothing needs a session. */
