@@ -38,6 +38,8 @@ export function useEventRouting(navigation: ScreenProps<'Tabs'>['navigation']) {
         return showToast({ message: t(`waiting.${event.why}`), icon: 'time', color: 'fair' });
       case 'change_dropped':
         return showErrorToast(t('sync.dropped', { reason: event.message }));
+      case 'browser_failed':
+        return showErrorToast(t('common.noBrowser'));
       case 'storage_failed':
         return showErrorToast(t('sync.storageFailed'));
     }

@@ -3,7 +3,6 @@ const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: require.resolve('../global.css'),
-  configPath: require.resolve('../tailwind.config'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

@@ -11,14 +11,18 @@ import { CheckRow } from '../history/CheckRow';
 export function RecentChecks() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { items, loading } = useRecentChecks();
+  const { items, loading, failed } = useRecentChecks();
 
   if (items.length === 0) {
     return loading ? (
       <Skeleton rows={3} />
     ) : (
       <View className="grow justify-center">
-        <EmptyState icon="link" title={t('home.emptyTitle')} text={t('home.empty')} />
+        {failed ? (
+          <EmptyState icon="offline" text={t('home.failed')} />
+        ) : (
+          <EmptyState icon="link" title={t('home.emptyTitle')} text={t('home.empty')} />
+        )}
       </View>
     );
   }
