@@ -18,7 +18,7 @@ const OPENING_LENGTH = 2500;
 const SEARCHED_LENGTH = 9000;
 const OPENING_SENTENCES = 10;
 
-const GOOD_FROM = 1.1;
+const GOOD_FROM = 1.2;
 /** A description is often written for search engines, so the page's own text is preferred. */
 const DESCRIPTION_HANDICAP = 0.5;
 /** How many words of meaning, beyond the headline's own, make a sentence worth quoting alone. */
@@ -64,13 +64,13 @@ function meritOf(sentence: Sentence, place: number, headline: Headline): number 
   const isSlight = fresh < TELLING_FROM || countWords(text) < 8;
   if (!reveals && (isOffTopic || isSlight || isChatter(text))) return 0;
 
-  const relevance = Math.min(1, shared / Math.min(4, headline.terms.size || 1));
+  const relevance = Math.min(1, shared / Math.min(7, headline.terms.size || 1));
   return (
     relevance +
-    0.6 / (1 + place / 2) +
+    0.7 / (1 + place / 2) +
     0.3 * Math.min(1, fresh / 10) +
     (/\d/.test(text) ? 0.1 : 0) +
-    (reveals ? 1.1 : 0) +
+    (reveals ? GOOD_FROM : 0) +
     (explains ? 0.6 : 0) -
     (!reveals && isDependent(text) ? 0.3 : 0)
   );

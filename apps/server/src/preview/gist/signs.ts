@@ -23,7 +23,7 @@ const TEASER = anywhere(`
 
 /** Marks of addresses, code, menus and damaged text. */
 const NOT_PROSE =
-  /https?:|www\.|[@|{}<>=_©►→•*#\ufffd]|\p{Emoji_Presentation}|\.\.|…|^[^\p{L}\d"“‘'«„「$£€]|^\p{Ll}+\b/u;
+  /https?:|www\.|[@|{}<>=_©►→•*#\ufffd]|\p{Emoji_Presentation}|\.\.|…|: \w{1,3}\.$|^[^\p{L}\d"“‘'«„「$£€]|^\p{Ll}+\b/u;
 const STATEMENT_END = /[.!。।]["”’'»)」』]*$/;
 
 /** Leans on what was said before it. */
@@ -31,7 +31,7 @@ const DEPENDENT = opening(`
   he, she, it(?! turn| is \\w+ to), they, his, her, its, their, this, that, these, those, such, both, neither, others?, another,
   but, and, so, or, yet, also, however, instead, still, meanwhile, then, later, now, plus, too, again, besides, moreover, furthermore,
   therefore, thus, otherwise, finally, second, third, next, which, in (?:it|fact|addition|other words), for (?:example|instance), as a result,
-  after all, of course, even so, the (?:latter|former|same|other), pero, además, sin embargo, esto, eso, mais, cela, aber, doch, dabei, dies, mas, isso`);
+  after all, of course, \\w+ (?:day|week|month|year|decade)s? (?:later|ago|earlier),  even so, the (?:latter|former|same|other), pero, además, sin embargo, esto, eso, mais, cela, aber, doch, dabei, dies, mas, isso`);
 
 /** Takes back or overturns what was said before it. */
 const TURN = opening('but, however, yet, instead, pero, sin embargo, aber, doch');
