@@ -1,4 +1,3 @@
-import { parseLink } from '@forelook/contract';
 import { createFetcher } from '../../apps/server/src/preview/net/create-fetcher';
 import type { Fetcher } from '../../apps/server/src/preview/net/fetcher';
 import type { Network } from '../../apps/server/src/preview/net/network';
@@ -8,30 +7,19 @@ import {
   type LoopbackPage,
 } from '../../apps/server/test/support/loopback-web';
 import { toJpeg } from './art/shapes';
-import { BACK_CATALOGUE } from './content/back-catalogue';
-import type { Sample } from './sample';
-import { SAMPLES } from './samples';
-
-const ALL: Sample[] = [...Object.values(SAMPLES), ...BACK_CATALOGUE];
-const ITEMS = new Map(ALL.map((sample) => [itemAt(sample.url), sample]));
-
-/** One name for all of an item's addresses: a platform's aliases, or an article with any query. */
-function itemAt(address: string): string | undefined {
-  const link = parseLink(address);
-  return link.ok ? link.key.replace(/\?.*/, '') : undefined;
-}
+import { drawingAt, sampleAt } from './samples';
 
 function samplePageAt(address: string): LoopbackPage | undefined {
-  const drawing = ALL.find(({ picture }) => picture?.url === address)?.picture?.drawing;
+  const drawing = drawingAt(address);
   if (drawing) {
     return async (request, response) =>
       reply(200, { 'content-type': 'image/jpeg' }, await toJpeg(drawing))(request, response);
   }
 
   const { pathname, searchParams } = new URL(address);
-  if (!pathname.endsWith('/oembed')) return ITEMS.get(itemAt(address))?.page;
+  if (!pathname.endsWith('/oembed')) return sampleAt(address)?.page;
 
-  const subject = ITEMS.get(itemAt(searchParams.get('url') ?? ''));
+  const subject = sampleAt(searchParams.get('url') ?? '');
   if (!subject?.oEmbed) return subject && reply(404);
   return reply(200, { 'content-type': 'application/json' }, JSON.stringify(subject.oEmbed));
 }

@@ -10,6 +10,15 @@ export const ARTICLES = {
     text: 'bread.html',
     drawing: scenes.loaf,
   }),
+  bait: article({
+    url: 'https://dailyjolt.example/one-habit',
+    by: 'Daily Jolt',
+    title: "You won't believe the one habit that is ruining your sleep",
+    description: 'Everyone does it, and the truth will shock you.',
+    text: 'sleep.html',
+    cluttered: true,
+    drawing: scenes.alarmClock,
+  }),
   explainer: article({
     url: 'https://fieldnotes.example/two-tides-a-day',
     by: 'Field Notes',
@@ -17,14 +26,6 @@ export const ARTICLES = {
     description: 'How the Moon stretches the ocean, and how tide tables are made.',
     text: 'tides.html',
     drawing: scenes.moonOverSea,
-  }),
-  tutorial: article({
-    url: 'https://plainquery.example/guides/indexes',
-    by: 'Plain Query',
-    title: 'How a database index speeds up a query',
-    description: 'A guide to B-trees, column order and query plans, with examples in SQL.',
-    text: 'indexes.html',
-    drawing: scenes.searchTree,
   }),
   news: article({
     url: 'https://harbourpost.example/news/night-bus',
@@ -34,14 +35,13 @@ export const ARTICLES = {
     text: 'buses.html',
     drawing: scenes.nightBus,
   }),
-  bait: article({
-    url: 'https://dailyjolt.example/one-habit',
-    by: 'Daily Jolt',
-    title: "You won't believe the one habit that is ruining your sleep",
-    description: 'Everyone does it, and the truth will shock you.',
-    text: 'sleep.html',
-    cluttered: true,
-    drawing: scenes.alarmClock,
+  tutorial: article({
+    url: 'https://plainquery.example/guides/indexes',
+    by: 'Plain Query',
+    title: 'How a database index speeds up a query',
+    description: 'A guide to B-trees, column order and query plans, with examples in SQL.',
+    text: 'indexes.html',
+    drawing: scenes.searchTree,
   }),
   listicle: article({
     url: 'https://dailyjolt.example/cat-people',

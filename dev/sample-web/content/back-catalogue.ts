@@ -1,61 +1,50 @@
+import { catInBox } from '../art/article-scenes';
+import * as scenes from '../art/platform-scenes';
+import type { Drawing } from '../art/shapes';
 import { post, video } from '../sample';
 
-const VIDEOS: [channel: string, minutes: number, title: string][] = [
-  ['Open Blackboard', 48, 'Probability, lecture 2: Conditional probability and independence'],
-  ['Open Blackboard', 26, 'An introduction to the Fourier transform'],
-  ['Open Blackboard', 12, 'How compound interest works, with worked examples'],
-  ['Spoke & Spanner', 7, 'How to adjust bicycle gears that skip'],
-  ['Spoke & Spanner', 4, 'Replacing brake pads: a guide for beginners'],
-  ['Load Path', 18, 'How canal locks lift a ship'],
-  ['Load Path', 16, 'This skyscraper should NOT be standing'],
-  ['Slow Kitchen', 11, 'Red lentil soup recipe with lemon and cumin'],
-  ['Slow Kitchen', 5, 'How to sharpen a kitchen knife on a whetstone'],
-  ['Hot Mic Nightly', 64, 'Furious caller HUMILIATES panel and storms off live on air'],
-  ['Hot Mic Nightly', 37, 'The feud just got SO much worse (they are finished)'],
-  ['Hot Mic Nightly', 92, 'They LIED to you! The shocking truth EXPOSED'],
-  ['Loop Factory', 24, 'I spent 24 hours in a ball pit and THIS happened'],
-  ['Loop Factory', 31, 'Try not to laugh: the craziest fails of the year'],
-  ['Gadget Shelf', 14, 'Budget headphones review: six pairs compared'],
-  ['Gadget Shelf', 21, 'Unboxing the weirdest gadgets on the internet'],
-  ['Harbour Rovers', 9, 'Match highlights: a late winner in the derby'],
-  ['Attic Sessions', 28, 'String quartet, live in the old customs house'],
+/** A video's length in minutes, or the other kinds of item. */
+type Kind = number | 'short' | 'post';
+
+const ITEMS: [Kind, by: string, title: string, Drawing?][] = [
+  [16, 'Load Path', 'This bridge should NOT be standing', scenes.bridge],
+  [7, 'Spoke & Spanner', 'How to adjust bicycle gears that skip', scenes.bicycle],
+  ['short', 'Loop Factory', 'this chain reaction went WAY too far 😳', scenes.dominoes],
+  ['post', 'Hilltop Observatory', 'Saturn through the old refractor last night.', scenes.planet],
+  [64, 'Hot Mic Nightly', 'Furious caller HUMILIATES panel live on air', scenes.microphone],
+  ['short', 'Small Boat School', 'Coiling a rope so that it never tangles', scenes.sailboat],
+  [26, 'Open Blackboard', 'An introduction to matrix transformations', scenes.eigenvectors],
+  ['post', 'Quayside Repair Café', 'How to fit a new washer to a dripping tap', scenes.tools],
+  ['post', 'Wake Up Feed', 'If this does not make you FURIOUS, nothing will', scenes.megaphone],
+  ['short', 'Loop Factory', 'POV: your cat hears the fridge open 😂', catInBox],
+  [11, 'Slow Kitchen', 'Red lentil soup recipe with lemon and cumin'],
+  [37, 'Hot Mic Nightly', 'The feud just got SO much worse (they are finished)'],
+  [14, 'Gadget Shelf', 'Budget headphones review: six pairs compared'],
+  [48, 'Open Blackboard', 'Probability, lecture 2: Conditional probability and independence'],
+  ['post', 'The Harbour Post', 'The library will open on Sundays from next month.'],
+  [24, 'Loop Factory', 'I spent 24 hours in a ball pit and THIS happened'],
+  [18, 'Load Path', 'How canal locks lift a ship'],
+  ['short', 'Slow Kitchen', 'How to dice an onion safely'],
+  [9, 'Harbour Rovers', 'Match highlights: a late winner in the derby'],
+  [92, 'Hot Mic Nightly', 'They LIED to you! The shocking truth EXPOSED'],
+  [12, 'Open Blackboard', 'How compound interest works, with worked examples'],
+  ['post', 'Hilltop Observatory', 'Clouded out again tonight. The kettle is on.'],
+  [28, 'Attic Sessions', 'String quartet, live in the old customs house'],
+  ['short', 'Gadget Shelf', 'The secret phone trick nobody tells you about'],
+  [4, 'Spoke & Spanner', 'Replacing brake pads: a guide for beginners'],
+  ['post', 'Wake Up Feed', "What they don't want you to know about your tap water 🧵👇"],
+  [5, 'Slow Kitchen', 'How to sharpen a kitchen knife on a whetstone'],
+  [21, 'Gadget Shelf', 'Unboxing the weirdest gadgets on the internet'],
+  ['short', 'Loop Factory', 'only 1% of people can spot it 👀'],
+  [31, 'Loop Factory', 'Try not to laugh: the craziest fails of the year'],
 ];
 
-const SHORTS: [channel: string, title: string][] = [
-  ['Loop Factory', 'POV: your cat hears the fridge open 😂'],
-  ['Loop Factory', 'this prank went WAY too far 😳'],
-  ['Loop Factory', 'only 1% of people can spot it 👀'],
-  ['Slow Kitchen', 'How to dice an onion safely'],
-  ['Small Boat School', 'Coiling a rope so that it never tangles'],
-  ['Gadget Shelf', 'The secret phone trick nobody tells you about'],
-];
-
-const POSTS: [account: string, text: string][] = [
-  ['Hilltop Observatory', 'Eyes take about 20 minutes to adapt to the dark. Use a red torch.'],
-  ['Hilltop Observatory', 'Clouded out again tonight. The kettle is on.'],
-  [
-    'Quayside Repair Café',
-    'A dripping tap usually needs only a new washer. Here is how to fit one.',
-  ],
-  ['The Harbour Post', 'The library will open on Sundays from next month.'],
-  ['Wake Up Feed', 'If this does not make you FURIOUS, you are part of the problem'],
-  ['Wake Up Feed', "What they don't want you to know about your tap water 🧵👇"],
-];
-
-/** More items, so that a long history does not repeat itself too soon. */
-export const BACK_CATALOGUE = [
-  ...VIDEOS.map(([by, minutes, title], i) =>
-    video({
-      url: `https://www.youtube.com/watch?v=sample-video-${i}`,
-      by,
-      title,
-      seconds: minutes * 60,
-    }),
-  ),
-  ...SHORTS.map(([by, title], i) =>
-    video({ url: `https://www.youtube.com/shorts/sample-short-${i}`, by, title, seconds: 45 }),
-  ),
-  ...POSTS.map(([by, title], i) =>
-    post({ url: `https://bsky.app/profile/posts.example/post/sample${i}`, by, title }),
-  ),
-];
+/** The platform items of seeded histories, newest first. */
+export const BACK_CATALOGUE = ITEMS.map(([kind, by, title, drawing], i) => {
+  const [item, id] = [{ by, title, drawing }, `samplearchive${i}`];
+  if (kind === 'post')
+    return post({ ...item, url: `https://bsky.app/profile/posts.example/post/${id}` });
+  return kind === 'short'
+    ? video({ ...item, url: `https://www.youtube.com/shorts/${id}`, seconds: 45 })
+    : video({ ...item, url: `https://www.youtube.com/watch?v=${id}`, seconds: kind * 60 });
+});
