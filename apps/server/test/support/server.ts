@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
 import { loadSettings } from '../../src/config/settings';
 import { createServer } from '../../src/create-server';
 import { migrateDatabase } from '../../src/database/migrate';
@@ -16,6 +17,15 @@ interface Overrides {
   /** Shared with another server, and so not dropped by `close`. */
   database?: TestDatabase;
 }
+
+/** Listed from Fastify's creation on, so that a route added outside Nest is seen too. */
+const routeLists = new WeakMap<object, { method: string; path: string }[]>();
+subscribe('fastify.initialization', ({ fastify }) => {
+  routeLists.set(fastify, []);
+  fastify.addHook('onRoute', ({ method, url }) => {
+    routeLists.get(fastify).push(...[method].flat().map((one) => ({ method: one, path: url })));
+  });
+});
 
 export const newLink = (query = '') => `https://news.example.com/${randomUUID()}${query}`;
 export const newEmail = () => `${randomUUID()}@example.com`;
@@ -60,11 +70,7 @@ async function startOn(database: TestDatabase, overrides: Overrides) {
   const logs: string[] = [];
   const log = createLog('info', { write: (line) => logs.push(line) });
   const app = await createServer(settings, services, log);
-  const routes: { method: string; path: string }[] = [];
-  const fastify = app.getHttpAdapter().getInstance();
-  fastify.addHook('onRoute', ({ method, url }) => {
-    routes.push(...[method].flat().map((one) => ({ method: one, path: url })));
-  });
+  const routes = routeLists.get(app.getHttpAdapter().getInstance());
   await app.listen(0, '127.0.0.1');
   const url = await app.getUrl();
   const anonymous = createClient(url);
