@@ -3,8 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createTestDatabase } from '../../apps/server/test/support/database';
-import { DEV_APP } from '../../dev/expo';
-import { exportApp } from '../../test/support/expo-export';
+import { exportDevWebApp } from '../../test/support/expo-export';
 import { startServerProcess } from '../../test/support/server-process';
 
 /** E2E_WEB_BUILD names a folder in which the web build is kept from one run to the next. */
@@ -15,9 +14,7 @@ export default async function setUp() {
   const cleanUp = () => Promise.all([database.drop(), rm(scratch, { recursive: true })]);
 
   try {
-    if (!existsSync(join(build, 'index.html'))) {
-      await exportApp(DEV_APP, build, ['--platform', 'web']);
-    }
+    if (!existsSync(join(build, 'index.html'))) await exportDevWebApp(build);
     const server = await startServerProcess('e2e/support/server.ts', {
       DATABASE_URL: database.url,
       E2E_WEB_BUILD: build,
