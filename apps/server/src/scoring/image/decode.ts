@@ -11,6 +11,9 @@ export interface Pixels {
 
 /** A limit on area, not on an edge, keeps the words of a tall infographic legible. */
 const MAX_AREA = IMAGE_LONG_EDGE ** 2;
+const MAX_EDGE = 8000;
+/** Behind a transparent image. Both black and white text show on it. */
+const BACKDROP = '#a0a0a0';
 
 const DAMAGED = "That image is damaged, or in a format that Forelook can't read.";
 const TOO_MANY_PIXELS = `That image is over ${MAX_PICTURE_PIXELS / 1e6} megapixels, too large to check.`;
@@ -19,10 +22,14 @@ export async function decode(image: Buffer, signal: AbortSignal): Promise<Pixels
   try {
     const { data, info } = await withPicture(image, signal, async (picture) => {
       const { width, height } = (await picture.metadata()).autoOrient;
-      const scale = Math.min(1, Math.sqrt(MAX_AREA / (width * height)));
+      const scale = Math.min(
+        1,
+        Math.sqrt(MAX_AREA / (width * height)),
+        MAX_EDGE / Math.max(width, height),
+      );
       return picture
         .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
-        .flatten({ background: 'white' })
+        .flatten({ background: BACKDROP })
         .toColourspace('srgb')
         .raw()
         .toBuffer({ resolveWithObject: true });

@@ -20,6 +20,14 @@ const MIN_PRINT_EDGE = 1000;
 /** At this size display lettering is as small as OCR likes it, and a pass over the pixels is brief. */
 const LETTERING_EDGE = 640;
 const MAX_INKS = 4;
+const SAME_INK_WITHIN = 56;
+const PICTORIAL_BELOW_FLAT_SHARE = 0.45;
+/** The ground is the median of 13 by 13 samples, 6 pixels apart: wider than any stroke of print. */
+const GROUND_WINDOW = 13;
+const GROUND_STEP = 6;
+const SAMPLED_ROW = 5;
+/** Counted on the sampled rows. It comes to some 150 to 250 words. */
+const MAX_STROKES = 4000;
 
 export async function sheetsOf(pixels: Pixels): Promise<Sheets> {
   const isSmall = Math.max(pixels.width, pixels.height) < MIN_PRINT_EDGE;
@@ -27,7 +35,7 @@ export async function sheetsOf(pixels: Pixels): Promise<Sheets> {
   const lettering: Sheet[] = [];
   for (const ink of inksOf(reduced)) lettering.push(await inkSheet(reduced, ink));
   return {
-    pictorial: flatShare(reduced) < 0.45,
+    pictorial: flatShare(reduced) < PICTORIAL_BELOW_FLAT_SHARE,
     print: await printSheet(isSmall ? await resized(pixels, MIN_PRINT_EDGE) : pixels),
     lettering,
   };
@@ -43,19 +51,39 @@ async function resized(pixels: Pixels, longEdge: number): Promise<Pixels> {
 /** Darkens each pixel by how far it differs from the median colour around it. */
 async function printSheet(pixels: Pixels): Promise<Sheet> {
   const { width, height } = pixels;
-  const coarse = { width: Math.ceil(width / 6), height: Math.ceil(height / 6) };
+  const coarse = { width: Math.ceil(width / GROUND_STEP), height: Math.ceil(height / GROUND_STEP) };
   const ground = await edit(pixels)
     .resize({ ...coarse, fit: 'fill', kernel: 'nearest' })
-    .median(13)
+    .median(Math.min(GROUND_WINDOW, coarse.width, coarse.height))
     .toBuffer();
   const difference = await edit({ ...coarse, data: ground })
     .resize({ width, height, fit: 'fill', kernel: 'nearest' })
     .composite([{ input: pixels.data, raw: { width, height, channels: 3 }, blend: 'difference' }])
     .removeAlpha()
     .toBuffer();
-  const png = await edit({ width, height, data: difference })
+  const grey = await edit({ width, height, data: difference })
     .greyscale()
     .linear(-2, 280)
+    .toBuffer();
+  return toSheet(grey, width, height);
+}
+
+/** OCR takes time by the stroke, so a dense page is read only as far as is needed to judge it. */
+function rowsWorthReading(grey: Buffer, width: number, height: number): number {
+  const isDark = (at: number) => (grey[at] ?? 0) < 128;
+  let strokes = 0;
+  for (let row = 0; row < height; row += SAMPLED_ROW) {
+    for (let at = row * width + 1; at < (row + 1) * width; at++) {
+      if (isDark(at) && !isDark(at - 1)) strokes++;
+    }
+    if (strokes > MAX_STROKES) return row + 1;
+  }
+  return height;
+}
+
+async function toSheet(grey: Buffer, width: number, height: number): Promise<Sheet> {
+  const png = await sharp(grey, { raw: { width, height, channels: 1 } })
+    .extract({ left: 0, top: 0, width, height: rowsWorthReading(grey, width, height) })
     .toColourspace('b-w')
     .png({ compressionLevel: 1 })
     .toBuffer();
@@ -90,12 +118,14 @@ function tally({ width, height }: Pixels, pick: (pixel: number) => number | null
 }
 
 function flatShare(pixels: Pixels): number {
-  return tally(pixels, (pixel) => colourAt(pixels.data, pixel) & 0xfcfcfc)
+  const flatColour = (pixel: number) => {
+    const colour = colourAt(pixels.data, pixel);
+    return distance(colour, colourAt(pixels.data, pixel + 2)) <= 1 ? colour & 0xfcfcfc : null;
+  };
+  return tally(pixels, flatColour)
     .filter(({ share }) => share > 0.02)
     .reduce((sum, { share }) => sum + share, 0);
 }
-
-const SAME_INK_WITHIN = 56;
 
 /** Lettering is a solid colour that begins at a hard edge, which little in a photograph does. */
 function inksOf(pixels: Pixels): number[] {
@@ -114,13 +144,10 @@ function inksOf(pixels: Pixels): number[] {
   return inks.slice(0, MAX_INKS);
 }
 
-async function inkSheet({ data, width, height }: Pixels, ink: number): Promise<Sheet> {
+function inkSheet({ data, width, height }: Pixels, ink: number): Promise<Sheet> {
   const mask = Buffer.alloc(width * height, 255);
   for (let pixel = 0; pixel < mask.length; pixel++) {
     if (distance(ink, colourAt(data, pixel)) <= SAME_INK_WITHIN) mask[pixel] = 0;
   }
-  const png = await sharp(mask, { raw: { width, height, channels: 1 } })
-    .png({ compressionLevel: 1 })
-    .toBuffer();
-  return { png, width, height };
+  return toSheet(mask, width, height);
 }
