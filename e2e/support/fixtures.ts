@@ -62,9 +62,13 @@ export const test = base.extend({
 
   /** Opens the app at `path`, signed in to the account. */
   openAs: ({ page }, use) =>
-    use(async ({ token }, path = '/') => {
+    use(async ({ token, api }, path = '/') => {
+      const owner = { profile: (await api.get('/me')).body, heardAt: Date.now() };
       await page.goto('/health');
-      await page.evaluate((value) => localStorage.setItem('forelook-dev:token', value), token);
+      await page.evaluate((entries) => void Object.assign(localStorage, entries), {
+        'forelook-dev:token': token,
+        'forelook/device/owner': JSON.stringify({ version: 1, data: owner }),
+      });
       await page.goto(path);
     }),
 
