@@ -4,6 +4,7 @@ import type { IdentityProviders } from './auth/platform/identity-provider';
 import { createVerifiers } from './billing/create-verifiers';
 import type { StoreVerifiers } from './billing/store-verifier';
 import { systemClock, type Clock } from './clock';
+import { languageModelOf } from './config/language-model';
 import type { Settings } from './config/settings';
 import type { Mailer } from './mail/mailer';
 import { createSmtpMailer } from './mail/smtp-mailer';
@@ -14,7 +15,6 @@ import { systemNetwork, type Network } from './preview/net/network';
 import { createThumbnailer, type Thumbnailer } from './preview/net/thumbnailer';
 import type { PreviewReader } from './preview/preview';
 import { createScorer } from './scoring/create-scorer';
-import type { LanguageModelSettings } from './scoring/language-model/chat';
 import type { Scorer } from './scoring/scorer';
 
 /** All that the server reaches beyond its database. Closing the server closes these too. */
@@ -28,16 +28,6 @@ export interface ServerServices {
   stores: StoreVerifiers;
   identityProviders: IdentityProviders;
   clock: Clock;
-}
-
-function languageModelOf(settings: Settings): LanguageModelSettings | undefined {
-  if (!settings.LANGUAGE_MODEL_URL || !settings.LANGUAGE_MODEL_NAME) return undefined;
-  return {
-    baseUrl: settings.LANGUAGE_MODEL_URL,
-    model: settings.LANGUAGE_MODEL_NAME,
-    apiKey: settings.LANGUAGE_MODEL_KEY,
-    takesImages: settings.LANGUAGE_MODEL_IMAGES,
-  };
 }
 
 export function createServices(

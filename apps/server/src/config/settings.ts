@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { platformFields } from '../auth/platform/settings';
 import { billingFields } from '../billing/settings';
-import { needsTls } from './transport';
-
-const address = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `must be an address like ${example}` });
+import { languageModelSchema } from './language-model';
+import { address, readEnv, type Env } from './read-env';
+import { tlsSchema } from './transport';
 
 function wholeNumber(min: number, max: number, fallback: number) {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -17,8 +16,6 @@ const listOf = (item: z.ZodType<string, string>) =>
     .transform((text) => text.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(item))
     .default([]);
-
-const tls = z.enum(['on', 'off'], 'must be on or off').default('on');
 
 /** Catches what is short, monotonous, one piece repeated, or left over from a template. */
 function isStrongSecret(secret: string): boolean {
@@ -40,60 +37,31 @@ const proxy = z.union(
   'must list addresses or ranges like 10.0.0.0/8',
 );
 
-const settingsSchema = z
-  .object({
-    HOST: z.string().default('0.0.0.0'),
-    PORT: wholeNumber(0, 65_535, 3000),
-    TRUST_PROXY: listOf(proxy),
-    CORS_ORIGINS: listOf(origin),
-    LOG_LEVEL: z
-      .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
-      .default('info'),
-    REQUESTS_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER, 1200),
-    CODES_PER_CALLER_HOURLY: wholeNumber(1, Number.MAX_SAFE_INTEGER, 60),
-    AUTH_SECRET: z
-      .string()
-      .refine(isStrongSecret, 'is too weak: use the output of `openssl rand -base64 32`'),
-    DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/forelook'),
-    DATABASE_TLS: tls,
-    DATABASE_POOL_SIZE: wholeNumber(2, 500, 10),
-    SMTP_URL: address(/^smtps?$/, 'smtp://user:password@host:587'),
-    SMTP_TLS: tls,
-    MAIL_FROM: z.string().includes('@', 'must hold an email address'),
-    OPERATOR_NAME: z.string(),
-    OPERATOR_EMAIL: z.email('must be an email address'),
-    OPERATOR_ADDRESS: z.string().optional(),
-    LANGUAGE_MODEL_URL: address(/^https?$/, 'https://host/v1').optional(),
-    LANGUAGE_MODEL_NAME: z.string().optional(),
-    LANGUAGE_MODEL_KEY: z.string().optional(),
-    LANGUAGE_MODEL_IMAGES: z.stringbool('must be true or false').default(false),
-    LANGUAGE_MODEL_TLS: tls,
-    ...billingFields,
-    ...platformFields,
-  })
-  .superRefine((settings, context) => {
-    const refuse = (name: keyof typeof settings, message: string) =>
-      context.addIssue({ code: 'custom', path: [name], message });
-    const { LANGUAGE_MODEL_URL: url, LANGUAGE_MODEL_NAME: name } = settings;
-    if (url && !name) refuse('LANGUAGE_MODEL_NAME', 'is missing');
-    if (name && !url) refuse('LANGUAGE_MODEL_URL', 'is missing');
-    const model = URL.parse(url ?? '');
-    if (model?.protocol === 'http:' && needsTls(model.hostname, settings.LANGUAGE_MODEL_TLS)) {
-      refuse('LANGUAGE_MODEL_URL', 'must be https on another host, unless LANGUAGE_MODEL_TLS=off');
-    }
-  });
+export const settingsSchema = languageModelSchema.safeExtend({
+  HOST: z.string().default('0.0.0.0'),
+  PORT: wholeNumber(0, 65_535, 3000),
+  TRUST_PROXY: listOf(proxy),
+  CORS_ORIGINS: listOf(origin),
+  LOG_LEVEL: z
+    .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
+    .default('info'),
+  REQUESTS_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER, 1200),
+  CODES_PER_CALLER_HOURLY: wholeNumber(1, Number.MAX_SAFE_INTEGER, 60),
+  AUTH_SECRET: z
+    .string()
+    .refine(isStrongSecret, 'is too weak: use the output of `openssl rand -base64 32`'),
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/forelook'),
+  DATABASE_TLS: tlsSchema,
+  DATABASE_POOL_SIZE: wholeNumber(2, 500, 10),
+  SMTP_URL: address(/^smtps?$/, 'smtp://user:password@host:587'),
+  SMTP_TLS: tlsSchema,
+  MAIL_FROM: z.string().includes('@', 'must hold an email address'),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_EMAIL: z.email('must be an email address'),
+  OPERATOR_ADDRESS: z.string().optional(),
+  ...billingFields,
+  ...platformFields,
+});
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** Throws an error that names each missing or wrong setting, and quotes no value. */
-export function loadSettings(env: Record<string, string | undefined>): Settings {
-  const given = Object.fromEntries(
-    Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]),
-  );
-  const parsed = settingsSchema.safeParse(given);
-  if (parsed.success) return parsed.data;
-  const problems = parsed.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
-    return `${name} ${given[name] ? message : 'is missing'}.`;
-  });
-  throw new Error([...new Set(problems)].join('\n'));
-}
+export const loadSettings = (env: Env): Settings => readEnv(settingsSchema, env);

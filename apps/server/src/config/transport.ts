@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+export const tlsSchema = z.enum(['on', 'off'], 'must be on or off').default('on');
+
 /** Whether traffic to the host stays on this machine. An empty name or a path is a Unix socket. */
 function isThisMachine(host: string): boolean {
   return /^(localhost|127(\.\d+){3}|\[?::1]?|(\/|%2f).*|)$/i.test(host);

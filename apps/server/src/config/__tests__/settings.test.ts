@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { TEST_ENV } from '../../../test/support/env';
 import { connectionConfig } from '../../database/connection';
 import { smtpOptions } from '../../mail/smtp-mailer';
-import { loadSettings } from '../settings';
+import { loadSettings, settingsSchema } from '../settings';
 
 const load = (env = {}) =>
   loadSettings({ ...TEST_ENV, DATABASE_URL: 'postgres://localhost/forelook', ...env });
@@ -44,9 +44,9 @@ describe('settings', () => {
   });
 
   it('are all in the manual', () => {
-    const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
-    const manual = read('../../../../../docs/deployment.md');
-    const names = read('../settings.ts').match(/(?<=^ +)[A-Z_]{4,}(?=:)/gm);
+    const read = (page) => readFileSync(new URL(`../../../../../docs/${page}.md`, import.meta.url));
+    const manual = `${read('deployment')}${read('releasing')}`;
+    const names = Object.keys(settingsSchema.shape);
 
     expect(names).toContain('PORT');
     expect(names.filter((name) => !manual.includes(`\`${name}\``))).toEqual([]);
