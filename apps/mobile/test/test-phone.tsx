@@ -22,8 +22,8 @@ export async function perform(action) {
 }
 
 /** Holds up to `capacity` characters, and lists the key of each write in `written`. */
-export function createStorage(entries = {}) {
-  const items = new Map(Object.entries(entries));
+function createStorage() {
+  const items = new Map();
   const storage = {
     items,
     capacity: Infinity,
@@ -63,7 +63,8 @@ afterEach(async () => {
 });
 
 /** A phone with its own storage, keychain and connection, on which hooks can be used. */
-export function createPhone(server = createMemoryApi(), storage = createStorage()) {
+export function createPhone(server = createMemoryApi()) {
+  const storage = createStorage();
   const [connection, returns] = [watchable(), watchable()];
   const mounted = [];
   let stopRuntime;
@@ -104,14 +105,20 @@ export function createPhone(server = createMemoryApi(), storage = createStorage(
       await phone.start();
     },
     /** Mounts a hook until the app stops, and returns a function that gives its latest value. */
-    mount(hook) {
+    mount(hook, argument = undefined) {
       const { runtime } = phone;
       const wrapper = (props) => <RuntimeProvider runtime={runtime} {...props} />;
-      const view = renderHook(hook, { wrapper });
+      const view = renderHook(hook, { wrapper, initialProps: argument });
       mounted.push(view);
       return () => view.result.current;
     },
-    read: (hook) => phone.mount(hook)(),
+    /** A hook's value at this moment. */
+    read(hook, argument = undefined) {
+      const value = phone.mount(hook, argument)();
+      mounted.pop().unmount();
+      return value;
+    },
+    actions: () => phone.runtime.sessions.store.getState().user.actions,
     async signIn(email = EMAIL) {
       const { requestCode, verifyCode } = phone.read(useSignIn);
       await perform(() => requestCode(email));

@@ -35,6 +35,11 @@ export function createBilling(base: UserBase, profile: UserProfile, onTier: () =
     plusExpiresAt: profile.store.getState().profile?.plusExpiresAt ?? null,
   });
 
+  function recoverLater(askedSeconds = 0) {
+    cancelRetry?.();
+    cancelRetry = lifetime.after(Math.max(RETRY_MS, askedSeconds * 1000), recover);
+  }
+
   /** The store goes on offering a receipt until it is finished, so an outage loses nothing. */
   async function settle(receipt: string) {
     try {
@@ -43,9 +48,9 @@ export function createBilling(base: UserBase, profile: UserProfile, onTier: () =
       profile.store.setState(heardNow(verified));
       if (tierChanged) onTier();
     } catch (error) {
-      cancelRetry?.();
-      if (ApiError.from(error).isFinal) answered.add(receipt);
-      else cancelRetry = lifetime.after(RETRY_MS, recover);
+      const { isFinal, retryAfterSeconds } = ApiError.from(error);
+      if (isFinal) answered.add(receipt);
+      else recoverLater(retryAfterSeconds);
       throw error;
     }
     await storeClient.finish(receipt).then(() => answered.add(receipt), ignore);

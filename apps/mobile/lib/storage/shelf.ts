@@ -46,9 +46,10 @@ export function createShelf(storage: KeyValueStorage, prefix: string, onFailure:
   /** Resolves to whether all that was written so far is on the disk. */
   const saved = shareRuns(createLane(), async () => {
     let written = await writeOut();
-    while (!written && writable && makeRoom()) written = await writeOut();
-    // An entry may have failed before the one that freed its room.
-    written ||= await writeOut();
+    while (!written && writable && makeRoom()) {
+      // An entry may come before those that free its room, and needs a second pass.
+      written = (await writeOut()) || (await writeOut());
+    }
     if (!written && !failing) onFailure();
     failing = !written;
     return written;
