@@ -1,42 +1,41 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { runCommand } from '../command';
 import { readJsonl } from '../jsonl';
 import { grade, isHeldBack, labelledRowSchema, MEASURES, type Mark } from './grade';
 import { readSavedPage, savedBytes } from './saved-pages';
 
-const { values, positionals } = parseArgs({
-  options: { misses: { type: 'boolean' } },
-  allowPositionals: true,
+function share(marks: Mark[], measure: Mark['measure']): string {
+  const judged = marks.filter((mark) => mark.measure === measure);
+  if (judged.length === 0) return 'none';
+  const right = judged.filter((mark) => mark.right).length;
+  return `${right} of ${judged.length} (${((100 * right) / judged.length).toFixed(1)}%)`;
+}
+
+await runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    options: { misses: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  const [folder] = positionals;
+  if (!folder) throw new Error('Usage: npm run eval:pages -- <folder> [--misses]');
+
+  const all: Mark[] = [];
+  const heldBack: Mark[] = [];
+  for (const row of readJsonl(join(folder, 'index.jsonl'), labelledRowSchema)) {
+    const marks = grade(row, await readSavedPage(row, savedBytes(folder, row)));
+    all.push(...marks);
+    // Misses on held-back pages are never listed, so that nobody fits a rule to them.
+    if (isHeldBack(row.file)) heldBack.push(...marks);
+    else if (values.misses) {
+      for (const { measure, expected, found } of marks.filter(({ right }) => !right)) {
+        console.log(`${row.file}: ${measure}\n  expected ${expected}\n  found    ${found}\n`);
+      }
+    }
+  }
+
+  console.log('| Measure | All pages | Held-back third |\n| --- | --- | --- |');
+  for (const measure of MEASURES) {
+    console.log(`| ${measure} | ${share(all, measure)} | ${share(heldBack, measure)} |`);
+  }
 });
-const [folder] = positionals;
-if (!folder) {
-  console.error('Usage: npm run eval:pages -- <folder> [--misses]');
-  process.exit(2);
-}
-
-const marks: (Mark & { file: string })[] = [];
-for (const row of readJsonl(join(folder, 'index.jsonl'), labelledRowSchema)) {
-  const outcome = await readSavedPage(row, savedBytes(folder, row));
-  marks.push(...grade(row, outcome).map((mark) => ({ ...mark, file: row.file })));
-}
-
-function share(some: Mark[]): string {
-  const right = some.filter((mark) => mark.right).length;
-  return some.length
-    ? `${right} of ${some.length} (${((100 * right) / some.length).toFixed(1)}%)`
-    : 'none';
-}
-
-console.log('| Measure | All pages | Held-back third |\n| --- | --- | --- |');
-for (const measure of MEASURES) {
-  const all = marks.filter((mark) => mark.measure === measure);
-  console.log(
-    `| ${measure} | ${share(all)} | ${share(all.filter(({ file }) => isHeldBack(file)))} |`,
-  );
-}
-
-// Held-back pages are never listed, so that nobody fits a rule to them.
-for (const { file, measure, right, expected, found } of values.misses ? marks : []) {
-  if (!right && !isHeldBack(file))
-    console.log(`\n${file}: ${measure}\n  expected ${expected}\n  found    ${found}`);
-}

@@ -82,6 +82,7 @@ type FoundLink = { link: string } | { error: 'no_link' | 'invalid_url' };
 /** The first link in typed, pasted or shared text, with `https://` added if it had no scheme. */
 export function findLink(input: string): FoundLink {
   const text = input
+    .normalize()
     .replace(INVISIBLE, '')
     .replace(FULL_WIDTH, (typed) => (typed.includes('．') ? typed.normalize('NFKC') : typed))
     .replace(/&amp;/g, '&')

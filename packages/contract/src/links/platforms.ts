@@ -84,7 +84,7 @@ const PLATFORMS: Platform[] = [
     name: 'Facebook',
     sourceType: 'social',
     hosts: ['facebook.com', 'fb.com', 'fb.watch', 'fb.me'],
-    item: /(?:\/(?:posts|videos|reel)\/(?:[^/?]+\/)?|[?&](?:v|(?:story_)?fbid)=)(\d+|pfbid\w+)(?:[/?&]|$)/,
+    item: /(?:\/(?:posts|videos|photos|reel|permalink)\/(?:[^/?]+\/)?|[?&](?:v|(?:story_)?fbid)=)(\d+|pfbid\w+)(?:[/?&]|$)|\/share\/([prv]\/\w+)/,
     shareParams: ['sfnsn', 'rdid', 'share_url', 'ref'],
     untitled: true,
   },

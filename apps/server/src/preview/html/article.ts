@@ -19,7 +19,7 @@ export function readArticle(page: Page): Content | undefined {
   const description = descriptionOf(page);
   const text = textOf(page);
 
-  const isHomePage = url.pathname === '/' && !url.search && headline.text !== '';
+  const isHomePage = url.pathname === '/' && headline.text !== '';
   if (headline.isSiteName && !isHomePage && tags.outline.words < MIN_UNTITLED_WORDS)
     return undefined;
   if (

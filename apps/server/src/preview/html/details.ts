@@ -4,8 +4,13 @@ import type { Page } from './page';
 
 const ISO_DURATION = /^P(?:0Y)?(?:0M)?(?:(\d+)D)?T?(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/i;
 const CLOCK_DURATION = /^()(?:(?:(\d+):)?(\d+):)?([\d.]+)$/;
-const PAYWALL_PROMPT =
-  /(?:subscribe|sign in|log in|register|upgrade)[^.]{0,40} to (?:continue|keep) reading|to (?:continue reading|read the full)[^.]{0,40} (?:subscribe|sign in|log in)|subscribe to (?:read|unlock)|(?:is|are) (?:only |available |reserved )*(?:for|to) (?:our )?(?:paid |paying |premium )?(?:subscribers|members)|member-only story|réservée? aux abonnés|exclusivo para (?:suscriptores|assinantes)/i;
+const PAYWALL_PROMPTS = [
+  /(?:subscribe|sign in|log in|register|upgrade)[^.]{0,40} to (?:continue|keep) reading/i,
+  /to (?:continue reading|read the full)[^.]{0,40} (?:subscribe|sign in|log in)/i,
+  /this (?:post|article|story|content) is [a-z ]{0,20}(?:for|to) [a-z ]{0,12}(?:subscribers|members)/i,
+  /subscribe to (?:read|unlock)|member-only story/i,
+  /réservée? aux abonnés|exclusivo para (?:suscriptores|assinantes)/i,
+];
 /** A prompt to subscribe under more text than this has cut nothing off. */
 const MAX_TEASER_WORDS = 600;
 const MAX_PROMPT_WORDS = 40;
@@ -70,7 +75,8 @@ export function isPaywalled({ tags, linked, main }: Page): boolean {
   return (
     main.words <= MAX_TEASER_WORDS &&
     tags.outline.blocks.some(
-      ({ words, text }) => words <= MAX_PROMPT_WORDS && PAYWALL_PROMPT.test(text),
+      ({ words, text }) =>
+        words <= MAX_PROMPT_WORDS && PAYWALL_PROMPTS.some((prompt) => prompt.test(text)),
     )
   );
 }

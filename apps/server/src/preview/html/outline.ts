@@ -87,6 +87,7 @@ export class Outline {
   }
 
   end(): void {
+    while (this.box !== this.root) this.closeBox();
     this.endBlock();
     this.root.end = this.blocks.length;
   }

@@ -5,7 +5,7 @@ import type { Page } from '../html/page';
 import { mergeContent } from '../merge-content';
 import type { Content } from '../preview';
 import { cleanLine } from '../text';
-import { quotedPost, withoutAdditions } from './post-text';
+import { quotedPost, startsWithCounts, withoutAdditions } from './post-text';
 import { readYouTubeData } from './youtube';
 
 /** The ways that a platform names itself in titles, by its own name or a host's (`Twitter`). */
@@ -13,7 +13,8 @@ function brandingOf({ name, hosts }: Platform) {
   const labels = hosts.map((host) => host.replace(/\..*/, '')).filter(({ length }) => length > 5);
   const brand = `(?:${[name, ...labels].join('|')})`;
   return {
-    mention: new RegExp(`\\b${brand}\\b`, 'i'),
+    /** `Ann on Instagram`, `Ann en Facebook Watch` */
+    byline: new RegExp(` \\S+ ${brand}(?: Watch)?$`, 'i'),
     /** `Kittens - YouTube`, `Chats - Vidéo Dailymotion`, `Finals - ann on Twitch` */
     suffix: new RegExp(
       `(?:(?:^| )[-–—|/•·] (?:vid[eé]o |\\w+ on )?|(?<=\\)) on )${brand}(?: photos and videos)?$`,
@@ -45,31 +46,23 @@ function readUntitledPost(page: Page, branding: Branding): Content {
   const { tags, linked } = page;
   const title = ownTitle(page, branding);
   const description = descriptionOf(page);
-  const [inTag, inDescription, inTitle] = [tags.meta('og:title'), description, tags.title].map(
-    (line) => quotedPost(line, branding.mention),
-  );
-  // Without a title of the post's own, the description is the platform's slogan.
-  const isDescribed =
-    title !== '' && tags.meta('og:title', 'twitter:title', 'og:description') !== '';
-  const described = isDescribed ? description.replace(/^“(.*)”$/, '$1') : '';
-  const text = [
-    inTag?.text,
-    inDescription?.text,
-    described,
-    inTitle?.text,
-    linked.body && textOf(page),
-  ]
-    .map((candidate) => withoutAdditions(candidate ?? ''))
-    .find(Boolean);
+  const isByline = (lead: string) => branding.byline.test(lead);
+  const inTag = quotedPost(tags.meta('og:title'), isByline);
+  const inTitle = quotedPost(tags.title, isByline);
+  const inDescription = quotedPost(description, (lead) => isByline(lead) || startsWithCounts(lead));
 
-  const byline = (inTag ?? inTitle)?.lead ?? title;
-  const name = byline.replace(
-    new RegExp(` \\(@.*| \\S+ ${branding.mention.source}.*|^.* \\| (?:By )?`, 'i'),
-    '',
-  );
+  // Without a title and sharing tags of the post's own, the description is the platform's slogan.
+  const isTagged = title !== '' && tags.meta('og:title', 'twitter:title', 'og:description') !== '';
+  const described = isTagged ? description.replace(/^“(.*)”$/, '$1') : '';
   // A picture posted without words is known only by who posted it.
-  const wordless = isDescribed ? withoutAdditions(tags.meta('og:title', 'twitter:title')) : '';
-  return { title: text ?? wordless, author: linked.author || name };
+  const wordless = isTagged ? title : '';
+  const texts = [inTag?.text, inDescription?.text, described, inTitle?.text, linked.body, wordless];
+
+  const byline = ((inTag ?? inTitle)?.lead ?? title).replace(branding.byline, '');
+  return {
+    title: texts.map((text) => withoutAdditions(cleanLine(text))).find(Boolean) ?? '',
+    author: linked.author || byline.replace(/ \(@.*|^.* \| (?:By )?/, ''),
+  };
 }
 
 function readTitledPage(page: Page, branding: Branding): Content {
@@ -78,7 +71,9 @@ function readTitledPage(page: Page, branding: Branding): Content {
   const heading = tags.outline.blocks.find(({ box }) => isInPost(box));
   return {
     title: ownTitle(page, branding) || cleanLine(heading?.text),
-    description: withoutAdditions(descriptionOf(page)),
+    description: [descriptionOf(page), tags.meta('description')]
+      .map(withoutAdditions)
+      .find(Boolean),
     author: authorOf(page),
     ...(main.declared && { text: textOf(page), words: main.words }),
   };

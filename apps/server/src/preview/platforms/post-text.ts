@@ -1,7 +1,7 @@
 const COUNT = String.raw`\d[\d.,]{0,12} ?[KMB]? (?:likes?|comments?|views?|votes?|points?|reactions?|shares?|repl(?:y|ies)|followers?|following|posts|threads|talking about this)\b`;
 /** `534K likes, 5,064 comments - `. One count alone may be the start of a post's own sentence. */
 const COUNTS = new RegExp(
-  String.raw`${COUNT}(?:(?:[,.]| [·•]| and) ${COUNT})+(?: so far on \w+)?(?:\.| [-|·•]|$) ?`,
+  String.raw`(?<=^|[.|•-] )${COUNT}(?:(?:[,.]| [·•]| and) ${COUNT})+(?: so far on \w+)?(?:\.| [-|·•]|$) ?`,
   'gi',
 );
 /** What platforms add to a post's text, or write in its place. */
@@ -13,7 +13,7 @@ const ADDITIONS = [
   /^Attached: \d+ (?:images?|videos?|audio)(?: · \d+ \w+)* ?/,
   /^Posted (?:in r\/\w+ )?by u\/[\w-]+(?: [-•] ?)?/,
   /^(?:r\/\w+(?: -| on Reddit:)|From the \w+ community on Reddit:?) ?| : r\/\w+$/g,
-  /^(?:This Pin was discovered by|Explore this post and more from) .*/,
+  /^(?:This Pin was discovered by|Explore this post and more from|This post requires authentication) .*/,
   /(?: (?:https?:\/\/t\.co|pic\.(?:twitter|x)\.com)\/\w+)+$/,
 ];
 /** `Ann on Instagram: "text"`, in any language, with or without its closing quote. */
@@ -23,13 +23,13 @@ export function withoutAdditions(text: string): string {
   return ADDITIONS.reduce((rest, addition) => rest.replace(addition, ''), text).trim();
 }
 
-/** The post inside a line that a platform has built around it, and what leads up to it. */
-export function quotedPost(
-  line: string,
-  platformName: RegExp,
-): { lead: string; text: string } | undefined {
+/** The post inside a line that a platform has built around it, if `isLead` knows what precedes it. */
+export function quotedPost(line: string, isLead: (lead: string) => boolean) {
   const [, lead = '', closed, open] = QUOTED_POST.exec(line) ?? [];
   const text = closed ?? open;
-  const isPlatformLine = platformName.test(lead) || withoutAdditions(lead) !== lead;
-  return text && isPlatformLine ? { lead, text } : undefined;
+  return text && isLead(lead) ? { lead, text } : undefined;
+}
+
+export function startsWithCounts(text: string): boolean {
+  return text.search(COUNTS) === 0;
 }

@@ -11,12 +11,24 @@ function after(data: string, key: RegExp): string {
   return start < 0 ? '' : data.slice(start, start + REACH);
 }
 
+const STRING = String.raw`("(?:[^"\\]|\\.)*")`;
+
+function valueOf(match: RegExpMatchArray | null): string {
+  const value = parseJson(match?.[1] ?? '""');
+  return typeof value === 'string' ? value : '';
+}
+
 /** The first string under `key`, whether bare or wrapped as `simpleText`, `content` or `runs`. */
 function stringAt(data: string, key: string): string {
   const wrapper = String.raw`(?:\{"(?:simpleText|content)":|\{"runs":\[\{"text":)?`;
-  const pattern = new RegExp(String.raw`"${key}": ?${wrapper}("(?:[^"\\]|\\.)*")`);
-  const value = parseJson(pattern.exec(data)?.[1] ?? '""');
-  return typeof value === 'string' ? cleanLine(value) : '';
+  return cleanLine(valueOf(data.match(`"${key}": ?${wrapper}${STRING}`)));
+}
+
+/** A title comes in runs, with one for each hashtag or mention. */
+function titleIn(heading: string): string {
+  const title = heading.slice(0, heading.indexOf('"viewCount"') + 1);
+  const runs = [...title.matchAll(new RegExp(`"text":${STRING}`, 'g'))];
+  return cleanLine(runs.map(valueOf).join('')) || stringAt(heading, 'title');
 }
 
 /** The player's own data, which has the whole description and survives where the tags do not. */
@@ -36,7 +48,7 @@ export function readYouTubeData(html: string): Partial<Content> {
   const heading = after(html, /"videoPrimaryInfoRenderer":/);
   if (heading) {
     return {
-      title: stringAt(heading, 'title'),
+      title: titleIn(heading),
       description: stringAt(after(html, /"attributedDescription":/), 'attributedDescription'),
       author: stringAt(after(html, /"videoOwnerRenderer":/), 'title'),
     };

@@ -1,4 +1,4 @@
-import { hostOf, itemIdOf, toWebUrl } from '@forelook/contract';
+import { hostOf, itemIdOf, platformOf, toWebUrl } from '@forelook/contract';
 import { firstHeadingOf } from '../html/headline';
 import type { Page } from '../html/page';
 import type { Content } from '../preview';
@@ -16,7 +16,7 @@ const STATUS_WALLS: Record<number, Wall> = {
 };
 /** With this much text a page is an article, even one headed "Access denied". */
 const ARTICLE_WORDS = 400;
-/** The same, for a page that gives its author or the day of its publication. */
+/** The same, for a page that declares itself an article. */
 const SIGNED_ARTICLE_WORDS = 80;
 /** A wall explains itself in fewer words than this. */
 const NOTICE_WORDS = 150;
@@ -25,6 +25,8 @@ const BLANK_WORDS = 25;
 const HEADLINE_WORDS = 5;
 
 const TITLE_SEPARATOR = / [-–—|/•·] |: /;
+
+const RETURN_ADDRESS = /=(?:https?(?::|%3A)|\/|%2F)|sessionId=/i;
 
 const straightened = (text: string) => text.replaceAll('’', "'");
 
@@ -84,12 +86,12 @@ export function findWall(page: Page, content: Content): Wall | undefined {
 
   const canonical = toWebUrl(tags.canonical ?? tags.meta('og:url'), url.href);
   const byAddress = wallAtAddress(url) ?? (canonical ? wallAtAddress(canonical) : undefined);
-  // Consent screens can be as long as articles. They carry the address to go on to.
-  if (main.words >= ARTICLE_WORDS) return url.search ? byAddress : undefined;
-  if (byAddress) return byAddress;
+  // A guide to signing in has such an address too, but more text and nowhere to return to.
+  if (byAddress && (main.words < NOTICE_WORDS || RETURN_ADDRESS.test(url.search))) return byAddress;
+  if (main.words >= ARTICLE_WORDS) return undefined;
 
   // A post may say anything, so the start of the page's own title is tried and not the post's text.
-  const ownTitle = itemIdOf(url) && tags.meta('og:title').split(TITLE_SEPARATOR)[0];
+  const ownTitle = platformOf(url)?.untitled && tags.meta('og:title').split(TITLE_SEPARATOR)[0];
   const title = ownTitle || content.title;
   const byTitle = SIGNS.find((row) => row.title.test(straightened(title)))?.wall;
   if (byTitle) return byTitle;

@@ -73,6 +73,7 @@ describe('a typed or shared link', () => {
     ['see example.com:8080/a today', 'https://example.com:8080/a'],
     ['archive.org/web/https://example.com/', 'https://archive.org/web/https://example.com/'],
     ['https://example.com/?a=1&amp;b=2', 'https://example.com/?a=1&b=2'],
+    ['example.com/Ko\u0308ln', 'https://example.com/K%C3%B6ln'],
     ['', 'no_link'],
     ['hello', 'no_link'],
     ['4.50', 'no_link'],
