@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { accountPage } from './account-page';
 import { startIdentity } from './start-identity';
 
-const NEWCOMER = 'newcomer@forelook.test';
+const NEWCOMER = 'newcomer@forelook.example';
 
 const requestSchema = z.object({
   provider: providerSchema,

@@ -45,6 +45,12 @@ describe('Android', () => {
     ]);
   });
 
+  test('drops an old share before the modules of a restored app start', () => {
+    expect(read('android/app/src/main/java/app/forelook/MainActivity.kt')).toMatch(
+      /onCreate\(savedInstanceState:.*savedInstanceState != null.*ACTION_MAIN.*super\.onCreate\(/s,
+    );
+  });
+
   test('has the package name that the server checks purchases for', () => {
     expect(read('android/app/build.gradle')).toContain(`applicationId '${APP_ID}'`);
   });
@@ -63,17 +69,10 @@ describe('Android', () => {
         .flatMap((file) => elements(file, 'uses-permission'))
         .map((entry) => [android(entry, 'name').split('.').at(-1), entry]),
     );
-    const lastApiLevels = [...merged]
+    const asked = [...merged]
       .filter(([, entry]) => entry.getAttribute('tools:node') !== 'remove')
-      .map(([name, entry]) => [name, android(entry, 'maxSdkVersion')]);
-    expect(Object.fromEntries(lastApiLevels)).toEqual({
-      ACCESS_NETWORK_STATE: null,
-      BILLING: null,
-      INTERNET: null,
-      VIBRATE: null,
-      READ_EXTERNAL_STORAGE: '32',
-      WRITE_EXTERNAL_STORAGE: '32',
-    });
+      .map(([name]) => name);
+    expect(asked.sort()).toEqual(['ACCESS_NETWORK_STATE', 'BILLING', 'INTERNET', 'VIBRATE']);
   });
 
   test('keeps its data out of backups, and allows no plain http', () => {

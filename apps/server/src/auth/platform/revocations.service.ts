@@ -1,8 +1,8 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { addMinutes, subDays } from 'date-fns';
+import { addMinutes } from 'date-fns';
 import { eq, lte } from 'drizzle-orm';
-import { Clock } from '../../clock';
+import { Clock, daysBefore } from '../../clock';
 import { Database } from '../../database/database';
 import { identities, type RevocationRow, revocations } from '../../database/schema/identities';
 import { describeError } from '../../logging/describe-error';
@@ -43,7 +43,9 @@ export class RevocationsService {
     const { orm } = this.database;
     const now = this.clock.now();
     try {
-      await orm.delete(revocations).where(lte(revocations.createdAt, subDays(now, GIVE_UP_DAYS)));
+      await orm
+        .delete(revocations)
+        .where(lte(revocations.createdAt, daysBefore(now, GIVE_UP_DAYS)));
       const due = await orm
         .update(revocations)
         .set({ nextTryAt: addMinutes(now, RETRY_MINUTES) })
