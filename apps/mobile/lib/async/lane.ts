@@ -1,4 +1,4 @@
-export type Lane = <T>(task: () => Promise<T>) => Promise<T>;
+type Lane = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** For work whose failure changes nothing, or that is tried again in due course. */
 export function ignore(): undefined {

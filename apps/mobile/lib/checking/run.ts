@@ -6,7 +6,7 @@ export interface Problem {
   message: string;
 }
 
-export type Subject = { kind: 'url'; url: string; host: string } | { kind: 'image'; uri: string };
+type Subject = { kind: 'url'; url: string; host: string } | { kind: 'image'; uri: string };
 
 /** One check, as the Checking screen sees it. */
 export interface CheckRun {

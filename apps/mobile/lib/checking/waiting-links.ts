@@ -5,7 +5,7 @@ import type { UserBase } from '@/lib/runtime/base';
 import { isSameLink } from './same-link';
 
 const waitingLinkSchema = z.object({ url: z.string(), host: z.string(), addedAt: instantSchema });
-export type WaitingLink = z.infer<typeof waitingLinkSchema>;
+type WaitingLink = z.infer<typeof waitingLinkSchema>;
 
 export type WaitingLinks = ReturnType<typeof createWaitingLinks>;
 

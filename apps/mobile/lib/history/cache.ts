@@ -87,6 +87,8 @@ export function createCache({ shelf }: UserBase, queue: Queue) {
     },
     /** `asked` is the rows when the page was asked for: a snapshot knows nothing of later ones. */
     applyPage({ reset, items, deletedIds, cursor, hasMore }: SyncPage, asked: Rows) {
+      const isNews = reset || items.length + deletedIds.length > 0;
+      if (!isNews && cursor === store.getState().cursor) return;
       if (reset) {
         missing = new Set(asked.keys());
         removed.clear();
