@@ -11,6 +11,11 @@ export interface Line {
   size: number;
 }
 
+interface ReadLine extends Line {
+  /** Its letters, each counted by how sure OCR was of it. */
+  evidence: number;
+}
+
 const SURE_FROM = 70;
 
 /** The lines that OCR read with confidence, and how many letters it saw but could not make out. */
@@ -50,7 +55,7 @@ function isLegible(words: Word[]): boolean {
   return countLetters(sure) >= Math.max(2, countLetters(words) * 0.6);
 }
 
-function toLine(words: Word[], unit: number): Line {
+function toLine(words: Word[], unit: number): ReadLine {
   const kept = words.filter(({ confidence }) => confidence >= SURE_FROM / 2);
   const boxes = kept.map(({ bbox }) => bbox);
   const letters = kept.flatMap(({ symbols }) => symbols);
@@ -62,13 +67,14 @@ function toLine(words: Word[], unit: number): Line {
     top: Math.min(...boxes.map(({ y0 }) => y0)) / unit,
     bottom: Math.max(...boxes.map(({ y1 }) => y1)) / unit,
     size: heightAt(letters, 0.8) / unit,
+    evidence: kept.reduce((sum, word) => sum + countLetters([word]) * word.confidence ** 2, 0),
   };
 }
 
-/** Adds a line from another sheet. Where both sheets read the same place, the fuller one stays. */
-export function mergeLine(lines: Line[], line: Line): Line[] {
+/** Adds a line from another sheet. Where both sheets read the same place, the surer one stays. */
+export function mergeLine(lines: ReadLine[], line: ReadLine): ReadLine[] {
   const rivals = lines.filter((other) => sharesRow(line, other) && sharesColumn(line, other));
-  if (countLetters(rivals) >= countLetters([line])) return lines;
+  if (rivals.reduce((sum, { evidence }) => sum + evidence, 0) >= line.evidence) return lines;
   const others = lines.filter((other) => !rivals.includes(other));
   const next = others.findIndex((other) =>
     sharesRow(line, other) ? other.left > line.left : other.top > line.top,

@@ -32,7 +32,7 @@ export function createImageReader() {
 
 async function readWith(worker: Worker, image: Buffer, signal: AbortSignal): Promise<ImageText> {
   async function read({ png, width, height }: Sheet, mode: PSM) {
-    const options = { tessedit_pageseg_mode: mode, rotateAuto: mode === SPARSE_TEXT };
+    const options = { tessedit_pageseg_mode: mode, rotateAuto: mode !== AUTO };
     signal.throwIfAborted();
     const { data } = await worker.recognize(png, options, { text: false, blocks: true });
     return legibleLines(data, Math.min(width, height));

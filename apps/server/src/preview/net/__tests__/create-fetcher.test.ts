@@ -79,7 +79,7 @@ describe('redirects', () => {
       const location = request.headers.cookie ? elsewhere : request.url;
       reply(302, { location, 'set-cookie': ['seen=1', 'bad=1; Domain=org'] })(request, response);
     });
-    for (const _visit of [1, 2]) {
+    for (let visit = 0; visit < 2; visit++) {
       web.requests.length = 0;
       await get(gate);
       const cookies = web.requests.map(({ headers }) => headers.cookie);

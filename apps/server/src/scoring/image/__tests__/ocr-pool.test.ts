@@ -29,7 +29,7 @@ function startJob() {
 
 it('starts a worker when needed, uses it again, and stops it once idle', async () => {
   expect(workers).toEqual([]);
-  for (const _image of [1, 2]) {
+  for (let image = 0; image < 2; image++) {
     await pool.run(new AbortController().signal, async () => null);
     await vi.advanceTimersByTimeAsync(999);
   }
