@@ -43,6 +43,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
       <TextField
         testID="sign-in-code"
         label={t('signIn.code')}
+        placeholder={'•'.repeat(CODE_LENGTH)}
         value={code}
         onChangeText={type}
         error={code.length === CODE_LENGTH ? verifying.error : null}

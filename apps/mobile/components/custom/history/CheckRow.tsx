@@ -31,9 +31,10 @@ export function CheckRow({ check, footer, ...press }: Props) {
   const decided = check.decision !== 'none';
   const spoken = [
     check.title,
-    t('score.spoken', { score: check.score, verdict }),
-    length,
     origin,
+    verdict,
+    length,
+    t('score.outOf', { score: check.score }),
     decided && t(`decision.${check.decision}`),
   ];
 

@@ -41,7 +41,7 @@ export function ReflectionSheet({ navigation, route: { params } }: ScreenProps<'
   const save = handleSubmit((form) => {
     if (!check) return;
     reflect(check, form);
-    showToast({ message: t('reflection.saved') });
+    showToast({ message: t('reflection.saved'), durationMs: 2000 });
   });
 
   const footer = heldExit ? (

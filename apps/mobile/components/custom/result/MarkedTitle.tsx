@@ -14,7 +14,7 @@ export function MarkedTitle({ title, phrases }: { title: string; phrases: string
     >
       {markPhrases(title, phrases).map(({ text, marked }, index) =>
         marked ? (
-          <Span key={index} testID="result-bait-mark" className="text-poor underline">
+          <Span key={index} testID="result-bait-mark" className="rounded bg-poor/20 text-poor">
             {text}
           </Span>
         ) : (

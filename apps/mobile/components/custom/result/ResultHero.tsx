@@ -3,67 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { Glow } from '@/components/ui/glow';
 import { Column } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useCheckRun } from '@/lib/checking/use-check-run';
 import { formatLength, joinFacts } from '@/lib/format/check';
-import { useOnline } from '@/lib/network/use-online';
 import { sourceLook } from '@/lib/theme/meanings';
 import { colors } from '@/lib/theme/tokens';
 import { Thumbnail } from '../history/Thumbnail';
-import { useDeleteCheck } from '../history/use-delete-check';
-import { StackHeader } from '../shared/Headers';
-import { useLeave } from '../shared/use-leave';
 import { MarkedTitle } from './MarkedTitle';
+
+const HEADER_HEIGHT = 68;
 
 export function ResultHero({ check }: { check: ScoredCheck }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const leave = useLeave();
-  const deleteCheck = useDeleteCheck();
-  const { recheck } = useCheckRun();
-  const online = useOnline();
   const source = sourceLook[check.sourceType];
   const length = formatLength(check);
   const pictured = check.thumbnailUrl !== null || check.inputKind === 'image';
   // The picture takes only the room that the score and its bars leave.
-  const clearing = pictured ? Math.min(170, Math.max(0, (height - 740) * 0.5)) : 0;
+  const spare = pictured ? Math.min(170, Math.max(0, (height - 740) / 2)) : 0;
+  const clearing = HEADER_HEIGHT + spare;
 
   return (
     <View className="w-full max-w-[600px] self-center">
       <View
         aria-hidden
         className="absolute inset-x-0 overflow-hidden rounded-t-3xl"
-        style={{ height: clearing + 130 }}
+        style={{ height: clearing + 60 }}
       >
         <Glow color={source.color} size={640} />
         <Thumbnail check={check} />
         <FadeToPage />
       </View>
-      <StackHeader>
-        {check.url !== null && online && (
-          <Button
-            testID="result-recheck"
-            size="small"
-            variant="overlay"
-            icon="recheck"
-            label={t('result.recheck')}
-            onPress={() => recheck(check)}
-          />
-        )}
-        <Button
-          size="round"
-          variant="overlay"
-          icon="trash"
-          label={t('result.delete')}
-          onPress={() => {
-            leave();
-            deleteCheck(check);
-          }}
-        />
-      </StackHeader>
       <View style={{ height: clearing }} />
       <Column className="gap-1">
         <View className="flex-row flex-wrap gap-1.5 pb-1">

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
@@ -14,12 +15,14 @@ import { StackHeader } from '../shared/Headers';
 import { Evidence } from './Evidence';
 import { Gist } from './Gist';
 import { ResultActions } from './ResultActions';
+import { ResultHeader } from './ResultHeader';
 import { ResultHero } from './ResultHero';
 import { ResultNotices } from './ResultNotices';
 
 export function ResultScreen({ route: { params } }: ScreenProps<'Result'>) {
   const { t } = useTranslation();
   const check = useCheck(params.id);
+  const [scrolled, setScrolled] = useState(false);
 
   if (!check) {
     return (
@@ -34,7 +37,12 @@ export function ResultScreen({ route: { params } }: ScreenProps<'Result'>) {
 
   return (
     <Screen testID="result" unlit>
-      <ScrollView testID="result-scroll" showsVerticalScrollIndicator={false}>
+      <ResultHeader check={check} solid={scrolled} />
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 16)}
+      >
         <View className="overflow-hidden">
           <ResultHero check={check} />
           <Column className="gap-3 pb-5 pt-4">

@@ -29,19 +29,26 @@ export function ScoreDial({ score, settled, testID }: Props) {
       className="items-center"
     >
       <Glow color={color} size={420} />
-      <Ring size={152} thickness={11} fraction={(score ?? 0) / 100} color={color} settled={settled}>
+      <Ring
+        gauge
+        size={164}
+        thickness={12}
+        fraction={(score ?? 0) / 100}
+        color={color}
+        settled={settled}
+      >
         {score === null ? (
           <ActivityIndicator aria-hidden size="large" color={colors.accent} />
         ) : (
-          <Text testID={`${testID}-score`} variant="display" className="pb-1 text-6xl">
+          <Text testID={`${testID}-score`} variant="display" className="text-6xl">
             {score}
           </Text>
         )}
       </Ring>
-      <View className="-mt-6 min-h-11">
+      <View className="-mt-4 min-h-10">
         {verdict && (
           <View
-            className="flex-row items-center gap-1.5 rounded-full border-4 border-page py-1.5 pl-3 pr-4"
+            className="flex-row items-center gap-1.5 rounded-full py-1.5 pl-3 pr-4"
             style={{ backgroundColor: colors[color] }}
           >
             <Icon name={verdictLook[verdict].icon} color="inverse" />

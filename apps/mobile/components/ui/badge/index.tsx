@@ -15,7 +15,7 @@ export function Badge({ label, icon, color = 'ink', testID }: Props) {
   return (
     <View
       testID={testID}
-      className="flex-row items-center gap-1.5 rounded-full border border-outline bg-scrim px-2.5 py-1"
+      className="flex-row items-center gap-1.5 rounded-full border border-outline bg-sheet px-2.5 py-1"
     >
       <Icon name={icon} size={13} color={color} />
       <Text

@@ -21,7 +21,7 @@ const buttonStyle = tva({
       primary: 'bg-accent',
       secondary: 'border-edge bg-edge',
       danger: 'bg-poor',
-      overlay: 'border-edge bg-scrim',
+      overlay: 'border-edge bg-sheet/90',
       link: '',
       plain: '',
     },
