@@ -1,6 +1,6 @@
 import type { Provider } from '@forelook/contract';
 
-export interface Identity {
+interface Identity {
   /** The provider's lasting id for the person. */
   subject: string;
   /** Null unless the provider vouches that the person owns the address. */
