@@ -125,8 +125,8 @@ describe('signing in by email', () => {
 });
 
 describe.each([
-  { proxy: undefined, statuses: [204, 204, 429, 429, 429, 429, 429] },
-  { proxy: 'loopback', statuses: [204, 204, 429, 204, 204, 204, 429] },
+  { proxy: 'none', statuses: [204, 204, 429, 429, 429, 429, 429] },
+  { proxy: undefined, statuses: [204, 204, 429, 204, 204, 204, 429] },
 ])('the cap on codes for one caller, with TRUST_PROXY=$proxy', ({ proxy, statuses }) => {
   const server = useServer({ env: { CODES_PER_CALLER_HOURLY: '2', TRUST_PROXY: proxy } });
 

@@ -4,6 +4,7 @@ import { Injectable, StreamableFile } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { User } from '../auth/access';
 import { RevocationsService } from '../auth/platform/revocations.service';
+import { deleteThumbnails } from '../checks/delete-thumbnails';
 import { Database } from '../database/database';
 import { profiles } from '../database/schema/profiles';
 import { signInCodes } from '../database/schema/sign-in-codes';
@@ -35,6 +36,7 @@ export class AccountService {
   /** Every other row of the user's goes with the profile, by its foreign key. */
   async delete(user: User): Promise<void> {
     await this.revocations.revokeFor(user.id);
+    await deleteThumbnails(this.database.orm, user.id);
     await this.database.transaction(async (tx) => {
       await tx.delete(profiles).where(eq(profiles.id, user.id));
       await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));

@@ -5,8 +5,8 @@ export interface Holdings {
   exportedAt: Date;
   profile: Profile;
   lists: Record<string, object[]>;
-  /** Read as they are written, since a year of checks is tens of megabytes. */
-  checks: AsyncIterable<Check>;
+  /** Read in batches as they are written, since a year of checks is tens of megabytes. */
+  checks: AsyncIterable<Check[]>;
 }
 
 const JSON_VERSION = 1;
@@ -15,8 +15,8 @@ async function* writeJson({ exportedAt, profile, lists, checks }: Holdings) {
   const head = JSON.stringify({ version: JSON_VERSION, exportedAt, profile, ...lists });
   yield `${head.slice(0, -1)},"checks":[`;
   let separator = '';
-  for await (const check of checks) {
-    yield `${separator}\n${JSON.stringify(check)}`;
+  for await (const batch of checks) {
+    yield separator + batch.map((check) => `\n${JSON.stringify(check)}`).join(',');
     separator = ',';
   }
   yield '\n]}\n';
@@ -63,9 +63,10 @@ function checkRecord({ reasons, reflection, ...check }: Check) {
 async function* writeCsv({ profile, lists, checks }: Holdings) {
   // Without the byte-order mark, Excel reads UTF-8 as the system's own encoding.
   yield stringify([], { ...CSV, header: true, bom: true });
-  for await (const check of checks) yield stringify([checkRecord(check)], CSV);
+  for await (const batch of checks) yield stringify(batch.map(checkRecord), CSV);
   for (const [record, rows] of Object.entries({ profile: [profile], ...lists })) {
-    for (const row of rows) yield stringify([{ ...row, record }], CSV);
+    const records = rows.map((row) => ({ ...row, record }));
+    yield stringify(records, CSV);
   }
 }
 

@@ -72,14 +72,14 @@ export class HoldingsService {
     };
   }
 
-  private async *checksOf(userId: string): AsyncGenerator<Check> {
+  private async *checksOf(userId: string): AsyncGenerator<Check[]> {
     for (const status of statusSchema.options) {
       for (let position: Position = NEWEST; ;) {
         const values = { userId, status, ...positionValues(position) };
         const rows = await listBatch(this.database.orm).execute(values);
         const last = rows.at(-1);
         if (!last) break;
-        yield* rows.map(presentCheck);
+        yield rows.map(presentCheck);
         position = positionOf(last);
       }
     }

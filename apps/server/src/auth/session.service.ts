@@ -13,7 +13,7 @@ import { createToken, hashToken } from './session-token';
 /** A session ends after this long without use. */
 export const SESSION_IDLE_DAYS = 180;
 
-const findSession = statement('find_session', (orm) =>
+export const findSession = statement('find_session', (orm) =>
   orm
     .select({ profile: profiles, expiresAt: sessions.expiresAt })
     .from(sessions)

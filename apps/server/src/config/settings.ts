@@ -14,8 +14,7 @@ const listOf = (item: z.ZodType<string, string>) =>
   z
     .string()
     .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(item))
-    .default([]);
+    .pipe(z.array(item));
 
 /** Catches what is short, monotonous, one piece repeated, or left over from a template. */
 function isStrongSecret(secret: string): boolean {
@@ -32,16 +31,21 @@ const origin = z.union(
   'must list origins like https://app.example.com, or be *',
 );
 
+/** Callers from the internet cannot have these addresses, so whoever has one is a proxy. */
+const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
 const proxy = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
-  'must list addresses or ranges like 10.0.0.0/8',
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum([...PRIVATE_RANGES, 'none'])],
+  'must list addresses or ranges like 10.0.0.0/8, or be none',
 );
 
 export const settingsSchema = languageModelSchema.safeExtend({
   HOST: z.string().default('0.0.0.0'),
   PORT: wholeNumber(0, 65_535, 3000),
-  TRUST_PROXY: listOf(proxy),
-  CORS_ORIGINS: listOf(origin),
+  TRUST_PROXY: listOf(proxy)
+    .transform((ranges) => ranges.filter((range) => range !== 'none'))
+    .default(PRIVATE_RANGES),
+  CORS_ORIGINS: listOf(origin).default([]),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
     .default('info'),

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { isCheck, isOwn, wasDeleted, type CheckRef } from '../checks/check-queries';
+import { deleteThumbnails } from '../checks/delete-thumbnails';
 import { Clock } from '../clock';
 import { Database, type Orm } from '../database/database';
 import { checks } from '../database/schema/checks';
@@ -42,8 +43,9 @@ export class DeletionsService {
   }
 
   /** Raising the floor makes each phone start again, in place of sending it every id. */
-  deleteHistory(userId: string): Promise<void> {
-    return this.database.transaction(async (tx) => {
+  async deleteHistory(userId: string): Promise<void> {
+    await deleteThumbnails(this.database.orm, userId);
+    await this.database.transaction(async (tx) => {
       const version = await nextVersion(tx, userId);
       await deleteAll(tx).execute({ userId, version, now: this.clock.now() });
       await tx.update(profiles).set({ syncFloor: version }).where(eq(profiles.id, userId));

@@ -12,7 +12,7 @@ import { ApiError } from '../http/api-error';
 import { decodeCursor, encodeCursor, NEWEST, positionSchema, type Position } from './cursor';
 import { inHistory, isPastPosition, newestFirst, pageOf, positionValues } from './paging';
 
-const listAll = statement('list_history', (orm) =>
+export const listAll = statement('list_history', (orm) =>
   selectChecks(orm)
     .where(and(inHistory, isPastPosition))
     .orderBy(...newestFirst)

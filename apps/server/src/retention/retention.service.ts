@@ -9,6 +9,7 @@ import { hasStatus, visibleAfter } from '../checks/check-queries';
 import { abandonedBefore, isAbandoned, TIMED_OUT } from '../checks/ending';
 import { Clock, daysBefore } from '../clock';
 import { Database } from '../database/database';
+import { deleteBatch } from '../database/delete-batch';
 import { checks } from '../database/schema/checks';
 import { dailyUsage } from '../database/schema/daily-usage';
 import { deletedChecks } from '../database/schema/deleted-checks';
@@ -16,7 +17,6 @@ import { profiles } from '../database/schema/profiles';
 import { rateLimits } from '../database/schema/rate-limits';
 import { sessions } from '../database/schema/sessions';
 import { signInCodes } from '../database/schema/sign-in-codes';
-import { deleteBatch } from './delete-batch';
 
 /** For what no screen shows: unscored checks, daily counts and the ids of deleted checks. */
 export const BOOKKEEPING_DAYS = 30;

@@ -15,7 +15,7 @@ export interface Page {
   sections(operator: Operator): Record<string, string>;
 }
 
-const LINKS = { privacy: 'Privacy', terms: 'Terms', 'delete-account': 'Delete account' };
+const LINKS = { privacy: 'Privacy', terms: 'Terms', 'delete-account': 'Deletion' };
 
 const MARK = `<svg viewBox="-470 -470 940 720" width="42" height="32" aria-hidden="true">
 <g fill="none" stroke-width="112" stroke-linecap="round">

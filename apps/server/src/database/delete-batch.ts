@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Orm } from '../database/database';
+import type { Orm } from './database';
 
 const BATCH_SIZE = 1000;
 
