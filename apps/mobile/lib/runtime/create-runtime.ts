@@ -47,7 +47,8 @@ export function createRuntime(services: AppServices, system: System = phoneSyste
     if (online && before.online === false) catchUp();
   });
   sessions.store.subscribe(({ status }, before) => {
-    if (status !== 'signed_in' && before.status === 'signed_in') events.dropHeld();
+    if (status === 'signed_in') onboarding.finish();
+    else if (before.status === 'signed_in') events.dropHeld();
   });
   [network, sessions.store, arrivals.store].forEach((store) => store.subscribe(deliverArrivals));
 

@@ -19,7 +19,6 @@ export const phoneSystem: System = {
     // The default probe goes to a third party. Any reply from our own server proves a connection.
     NetInfo.configure({
       reachabilityUrl: probeUrl,
-      reachabilityMethod: 'GET',
       reachabilityTest: async () => true,
     });
     return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>

@@ -97,6 +97,7 @@ describe('an expired session', () => {
     expect(phone.read(useSession)).toMatchObject({
       status: 'signed_out',
       expired: true,
+      onboarded: true,
       lastEmail: EMAIL,
     });
 
