@@ -16,7 +16,7 @@ export const labelledRowSchema = savedRowSchema.extend({
     })
     .partial(),
 });
-export type LabelledRow = z.infer<typeof labelledRowSchema>;
+type LabelledRow = z.infer<typeof labelledRowSchema>;
 
 export const MEASURES = [
   'Exact headline',

@@ -11,7 +11,7 @@ export type HtmlAnswer =
   /** `original` is the page that this one is an AMP copy of. */
   { kind: 'page'; content: Content; original?: URL } | { kind: 'forward'; target: URL };
 
-/** A page with this much text is there to be read, on any host and even if it forwards afterwards. */
+/** A page with this much text is there to be read, on any host and even if it forwards. */
 const READABLE_WORDS = 150;
 
 function contentOf(page: Page): Content | undefined {

@@ -16,7 +16,7 @@ const OTHER_SCHEME = /[a-z]:\/\/|^[a-z][a-z\d+.-]*:\S+$|^https?(?::|\/\/)/i;
 const LOCAL_START = /^(?:localhost(?:[:/]|$)|\[[\da-f]*:[\da-f:.]+\]|[a-z][\w-]*:\d{2,5}(?:\/|$))/i;
 const FILE_NAME = /\.(?:md|py|sh|rs|zip|mov|java)$/;
 /** What prose, Markdown or a row of emoji leaves stuck to the end of a link. */
-const TRAILING = /[.,;:!?*`\u200c\u200d\u2190-\u2bff\ufe0f\u{1f000}-\u{1faff}]+$/u;
+const TRAILING = /(?:[.,;:!?*`\u200c\u2190-\u2bff\u{1f000}-\u{1faff}]|\u200d|\ufe0f){1,100}$/u;
 
 class LinkPatterns extends REBuilder {
   /** Takes the whole authority, so that `URL` refuses a bad one instead of seeing a part of it. */

@@ -15,7 +15,7 @@ export interface Link {
 }
 
 export type LinkError = 'no_link' | 'invalid_url' | 'too_long' | 'not_public';
-export type ParsedLink = ({ ok: true } & Link) | { ok: false; error: LinkError };
+type ParsedLink = ({ ok: true } & Link) | { ok: false; error: LinkError };
 
 /** An http or https address without a user name or password, or null. */
 export function toWebUrl(address: string, base?: string): URL | null {

@@ -91,6 +91,10 @@ describe('the main text', () => {
       'in a wrapper named after its sidebar',
       `<div class="sidebar-wrap"><h1>Tides</h1>${paragraphs(10)}</div>`,
     ],
+    [
+      'in verse',
+      `<div><p>${'The tide rises again<br>'.repeat(50)}</p></div><footer>${paragraphs(1)}</footer>`,
+    ],
     ['inside a form', `<form><div>${paragraphs(10)}</div></form>`],
     [
       'made of line breaks',
@@ -161,6 +165,14 @@ describe('the details', () => {
   ])('tell a paywall: %s%s', async (head, prompt, paywalled) => {
     expect(await previewOf(page('How tides work', head, paragraphs(3) + prompt))).toMatchObject({
       paywalled,
+    });
+  });
+
+  it('take the author from a byline when no tag names one', async () => {
+    const body = `<p class="byline">By <a href="/ann">Ann O’Reed</a> on May 8</p>${paragraphs(3)}`;
+    expect(await previewOf(page('How tides work', '', body))).toMatchObject({
+      author: 'Ann O’Reed',
+      words: 60,
     });
   });
 

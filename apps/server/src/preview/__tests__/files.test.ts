@@ -5,7 +5,7 @@ import { file, page, paragraphs, reply, STORY, withReader } from './support';
 const { serve, read, previewOf } = withReader();
 
 /** A PDF whose pages all draw the same content stream. Readers rebuild the missing index. */
-function pdf(content, { title = '', pages = 1, filter = '' } = {}) {
+function pdf(content, { title = '', pages = 1, filter = '', trailer = '' } = {}) {
   const kids = Array.from({ length: pages }, (_, index) => index + 5);
   const font = '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>';
   const objects = [
@@ -19,12 +19,18 @@ function pdf(content, { title = '', pages = 1, filter = '' } = {}) {
     ),
   ];
   const body = objects.map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`).join('');
-  return Buffer.from(`%PDF-1.4\n${body}trailer\n<< /Root 1 0 R /Info 3 0 R >>\n%%EOF`, 'latin1');
+  return Buffer.from(
+    `%PDF-1.4\n${body}trailer\n<< /Root 1 0 R /Info 3 0 R ${trailer} >>\n%%EOF`,
+    'latin1',
+  );
 }
 
 describe('a PDF', () => {
   const TEN_WORDS = `BT 50 700 Td /F 9 Tf (Working paper) Tj 0 -40 Td /F 24 Tf (How tides work) Tj
     0 -40 Td /F 11 Tf (The moon pulls the sea.) Tj ET`;
+
+  const LOCK = `/ID [(a) (a)] /Encrypt << /Filter /Standard /V 1 /R 2 /P -1
+    /O (${'o'.repeat(32)}) /U (${'u'.repeat(32)}) >>`;
 
   it('gives its title, author and length', async () => {
     expect(
@@ -44,6 +50,7 @@ describe('a PDF', () => {
 
   it.each([
     ['only pictures', () => pdf('0 0 9 9 re f')],
+    ['password', () => pdf(TEN_WORDS, { trailer: LOCK })],
     ['damaged', () => '%PDF-1.4 and no more'],
     ['over 20 MB', () => Buffer.alloc(21 * 1024 * 1024)],
   ])('is refused with "%s"', async (cause, body) => {

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { CheckFailure } from '@forelook/contract';
@@ -10,13 +10,13 @@ import { readPlainText } from './plain-text';
 
 const SCRIPT = fileURLToPath(new URL('./pdf-process.js', import.meta.url));
 const PROCESS_LIMITS = {
-  timeout: 6000,
+  timeout: 8000,
   maxBuffer: 8 * 1024 * 1024,
   killSignal: 'SIGKILL',
 } as const;
 /** What word processors put in the title field when the writer left it alone. */
 const DEFAULT_TITLE =
-  /^(?:untitled|microsoft \w+ - |(?:powerpoint )?presentation\d*$|(?:document|slide) ?\d*$)|\.[a-z]{3,4}$|^\S*_\S*$/i;
+  /^(?:untitled|microsoft \w+ - |(?:powerpoint )?presentation\d*$|(?:document|slide) ?\d*$)|\.(?:pdf|docx?|pptx?|xlsx?|od[tp]|rtf|txt|tex|dvi|indd|qx[dp]|e?ps|html?)$|^\S*_\S*$/i;
 const MAX_HEADING_WORDS = 30;
 
 const run = promisify(execFile);
@@ -32,22 +32,24 @@ const documentSchema = z.object({
   pages: z.array(pageSchema),
 });
 
+const outputSchema = documentSchema.or(z.object({ error: z.string() }));
+
+const unreadable = (why: string) => new CheckFailure('unsupported_file', `That PDF is ${why}.`);
+
 async function openInProcess(bytes: Buffer, signal: AbortSignal) {
-  try {
+  signal.throwIfAborted();
+  const running = run(process.execPath, [SCRIPT], { ...PROCESS_LIMITS, signal, env: {} });
+  // A process that dies early breaks the pipe. Its exit is what gets reported.
+  running.child.stdin?.on('error', () => null).end(bytes);
+  const { stdout } = await running.catch((error: ExecFileException) => {
     signal.throwIfAborted();
-    const running = run(process.execPath, [SCRIPT], { ...PROCESS_LIMITS, signal, env: {} });
-    // A process that dies early breaks the pipe. Its exit is what gets reported.
-    running.child.stdin?.on('error', () => null).end(bytes);
-    return documentSchema.parse(JSON.parse((await running).stdout));
-  } catch (error) {
-    signal.throwIfAborted();
-    throw new CheckFailure(
-      'unsupported_file',
-      String(error).includes('No password given')
-        ? 'That PDF is locked with a password.'
-        : 'That PDF is damaged, or too complex to read.',
-    );
-  }
+    const hitLimit = error.signal || error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
+    throw hitLimit ? unreadable('too complex to read') : error;
+  });
+
+  const output = outputSchema.parse(JSON.parse(stdout));
+  if (!('error' in output)) return output;
+  throw unreadable(output.error === 'PasswordException' ? 'locked with a password' : 'damaged');
 }
 
 function largestText(page: z.infer<typeof pageSchema> = []): string {
@@ -64,14 +66,16 @@ export async function readPdf(bytes: Buffer, signal: AbortSignal): Promise<Conte
   const { title, author, pageCount, pages } = await inTurn(() => openInProcess(bytes, signal));
   const sample = pages.map((page) => page.map(([text]) => text).join('')).join('\n\n');
   const content = readPlainText(sample);
-  if (!content)
-    throw new CheckFailure('no_preview', 'That PDF holds only pictures, with no text to read.');
-
   const declared = cleanLine(title);
+  const heading =
+    (DEFAULT_TITLE.test(declared) ? '' : declared) || largestText(pages[0]) || content?.title;
+  if (!heading) {
+    throw new CheckFailure('no_preview', 'That PDF holds only pictures, with no text to read.');
+  }
   return {
-    title: (DEFAULT_TITLE.test(declared) ? '' : declared) || largestText(pages[0]) || content.title,
+    title: heading,
     author: cleanLine(author),
-    text: content.text,
-    words: Math.round((countWords(sample) * pageCount) / pages.length),
+    text: content?.text,
+    words: content?.words && Math.round((content.words * pageCount) / pages.length),
   };
 }

@@ -4,11 +4,14 @@ import type { Page } from './page';
 
 const ISO_DURATION = /^P(?:0Y)?(?:0M)?(?:(\d+)D)?T?(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/i;
 const CLOCK_DURATION = /^()(?:(?:(\d+):)?(\d+):)?([\d.]+)$/;
+const AUTHOR_TAGS = ['author', 'article:author', 'citation_author', 'dc.creator', 'parsely-author'];
+const BYLINE =
+  /^(?:(?:Written|Posted) )?[Bb]y:? (\p{Lu}[\p{L}.'’-]*(?: \p{Lu}[\p{L}.'’-]*){1,2})(?:$|,| [-–|·•/@]| on | and )/u;
 const PAYWALL_PROMPTS = [
   /(?:subscribe|sign in|log in|register|upgrade)[^.]{0,40} to (?:continue|keep) reading/i,
   /to (?:continue reading|read the full)[^.]{0,40} (?:subscribe|sign in|log in)/i,
   /this (?:post|article|story|content) is [a-z ]{0,20}(?:for|to) [a-z ]{0,12}(?:subscribers|members)/i,
-  /subscribe to (?:read|unlock)|member-only story/i,
+  /subscribe to (?:read|unlock)|member-only story|^\s*to read the full \w+\s*$/i,
   /réservée? aux abonnés|exclusivo para (?:suscriptores|assinantes)/i,
 ];
 /** A prompt to subscribe under more text than this has cut nothing off. */
@@ -52,11 +55,19 @@ export function imageOf({ url, tags, linked }: Page): string | undefined {
   return address ? toWebUrl(address, url.href)?.href : undefined;
 }
 
-export function authorOf({ tags, linked }: Page): string | undefined {
-  const tagged = ['author', 'article:author', 'citation_author', 'dc.creator'].map((name) =>
-    tags.meta(name),
-  );
-  return [linked.author, ...tagged]
+function bylinesOf({ tags: { outline } }: Page): string[] {
+  return outline.boxes
+    .filter(({ role, start, end }) => role === 'byline' && end > start)
+    .slice(0, 2)
+    .map(({ start }) => BYLINE.exec(cleanLine(outline.blocks[start]?.text))?.[1] ?? '');
+}
+
+export function authorOf(page: Page): string | undefined {
+  return [
+    page.linked.author,
+    ...AUTHOR_TAGS.map((name) => page.tags.meta(name)),
+    ...bylinesOf(page),
+  ]
     .find((name) => /\p{L}/u.test(name) && !name.includes('://'))
     ?.replace(/^by /i, '');
 }

@@ -2,9 +2,9 @@ export type Attributes = Record<string, string | undefined>;
 
 /**
  * What an element's markup suggests that it holds. `body` is declared to be the item's text, and
- * `content` is named like it. An `ad` and a `feed` are kinds of `clutter`.
+ * `content` is named like it. Those after `clutter` are kinds of it.
  */
-export type Role = 'plain' | 'body' | 'content' | 'clutter' | 'comments' | 'ad' | 'feed';
+export type Role = 'plain' | 'body' | 'content' | 'clutter' | 'comments' | 'byline' | 'ad' | 'feed';
 
 const words = (list: string) =>
   new RegExp(`(?:^|[^a-z\\d])(?:${list.trim().split(/\s+/).join('|')})(?!\\d*[a-z])`);
@@ -19,10 +19,11 @@ const ROLES_BY_NAME: [Role, RegExp][] = [
     words(`nav navbar navigation menu breadcrumbs? pagination pager masthead sidebar aside rail footer
       toolbar share sharing sharedaddy social related relatedposts recommend[a-z]* recirc[a-z]*
       trending popular most-read read-more more-stories teasers? promo sponsor(?:ed)? newsletter
-      subscribe signup login cookies? consent gdpr modal popup byline author bio meta tags caption
+      subscribe signup login cookies? consent gdpr modal popup bio meta tags caption
       credits? copyright disclaimer disclosure toc navbox reflist printfooter sr-only
       visually-?hidden screen-reader-text`),
   ],
+  ['byline', words('byline author')],
   ['content', words('(?:article|entry|post|story|blog|markdown|news)[-_]*(?:body|content|text)')],
 ];
 

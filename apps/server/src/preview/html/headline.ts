@@ -3,7 +3,7 @@ import { getDomainWithoutSuffix } from 'tldts';
 import { cleanLine, countWords, lettersOf } from '../text';
 import type { Page } from './page';
 
-/** What sites put between a headline, a section and their own name. It is captured for rejoining. */
+/** What sites put between a headline, a section and their own name, captured for rejoining. */
 const SEPARATOR =
   /( (?:[-–—:/\\·•»«›>~*✩★]|::|--|\/\/) | ?[|｜ㅣ] ?|(?<=[\u3040-\u9fff！？」）])(?:--|[：_－-]))/;
 const MAX_HEADINGS = 30;
@@ -61,7 +61,7 @@ function cutsOf(title: string) {
 }
 
 /** Drops the site's name from either end. `BBC News` at the end counts for a site named `BBC`. */
-export function withoutSiteName(title: string, names: string[]): string {
+function withoutSiteName(title: string, names: string[]): string {
   const isName = (part: string) => names.includes(lettersOf(part));
   const resemblesName = (part: string) => {
     const letters = lettersOf(part);

@@ -39,6 +39,12 @@ function isMostlyLinks({ words, linkWords }: Block): boolean {
   return linkWords > words * MAX_LINK_SHARE;
 }
 
+/** A short run is usually a label, but in a paragraph or list it may be verse or an ingredient. */
+function proseIn({ words, box: { tag } }: Block): number {
+  if (words >= MIN_PROSE_WORDS) return words;
+  return words > 2 && (tag === 'p' || tag === 'li') ? words / 2 : 0;
+}
+
 function tallyBoxes({ boxes, blocks }: Outline): Tally[] {
   const tallies: Tally[] = [];
   for (const box of boxes) {
@@ -61,10 +67,11 @@ function tallyBoxes({ boxes, blocks }: Outline): Tally[] {
     const tally = tallies[block.box.index];
     if (!tally) continue;
     if (isMostlyLinks(block)) tally.noise += block.words;
-    else if (block.words >= MIN_PROSE_WORDS) {
-      tally.prose += block.words;
-      tally.nearProse += block.words;
-      allProse += block.words;
+    else {
+      const prose = proseIn(block);
+      tally.prose += prose;
+      tally.nearProse += prose;
+      allProse += prose;
     }
   }
 

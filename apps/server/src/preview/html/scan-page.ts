@@ -10,7 +10,7 @@ const SILENT_TAGS = new Set(
   annotation noframes`.split(/\s+/),
 );
 const MAX_META_TAGS = 1000;
-/** Reading stops after this many elements and pieces of text, several times what a large page has. */
+/** Reading stops after this many elements and pieces of text, which bounds time and memory. */
 const MAX_TOKENS = 250_000;
 
 /** All that one pass over a page's HTML collects. */

@@ -23,7 +23,7 @@ export function withoutAdditions(text: string): string {
   return ADDITIONS.reduce((rest, addition) => rest.replace(addition, ''), text).trim();
 }
 
-/** The post inside a line that a platform has built around it, if `isLead` knows what precedes it. */
+/** The post inside a line that a platform built around it, if `isLead` knows its start. */
 export function quotedPost(line: string, isLead: (lead: string) => boolean) {
   const [, lead = '', closed, open] = QUOTED_POST.exec(line) ?? [];
   const text = closed ?? open;
