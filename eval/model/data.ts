@@ -27,8 +27,8 @@ export const itemSchema = z.object({
   words: optional(z.number().nonnegative()),
 });
 
-const level = z.number().min(0).max(100);
-const ratedSchema = itemSchema
+export const level = z.number().min(0).max(100);
+export const ratedSchema = itemSchema
   .extend({ value: level, bait: level, cost: level, lang: optional(z.string()) })
   .transform(({ value, bait, cost, lang, ...preview }) => ({
     preview,

@@ -27,34 +27,27 @@ export function areaUnderCurve(ratings: number[], isPositive: boolean[]): number
   return wins / (positives * (ratings.length - positives));
 }
 
-export type Agreement = ReturnType<typeof measureAgreement>;
+export const VERDICTS = verdictSchema.options;
 
-export function measureAgreement(outcomes: Outcome[]) {
-  const verdicts = verdictSchema.options;
-  const placeOf = (signals: Signals) => verdicts.indexOf(verdictOf(scoreOf(signals)));
-  const pairs = outcomes.map(({ labels, predicted }) => ({
-    row: placeOf(labels),
-    column: placeOf(predicted),
-  }));
-  /** A row for each labelled verdict, a column for each predicted one. */
-  const confusion = verdicts.map((_, row) =>
-    verdicts.map((_, column) => pairs.filter((p) => p.row === row && p.column === column).length),
-  );
+/** `confusion` has a row for each labelled verdict and a column for each predicted one. */
+export function compareVerdicts(outcomes: Outcome[]) {
+  const placeOf = (signals: Signals) => VERDICTS.indexOf(verdictOf(scoreOf(signals)));
+  const confusion = VERDICTS.map(() => VERDICTS.map(() => 0));
+  for (const { labels, predicted } of outcomes) confusion[placeOf(labels)]![placeOf(predicted)]!++;
   const shareApart = (steps: number) =>
-    pairs.filter(({ row, column }) => Math.abs(row - column) === steps).length / pairs.length;
-  const correlate = (measure: (signals: Signals) => number) =>
-    spearman(
-      outcomes.map(({ labels }) => measure(labels)),
-      outcomes.map(({ predicted }) => measure(predicted)),
-    );
+    sum(confusion.flatMap((row, at) => row.filter((_, to) => Math.abs(at - to) === steps))) /
+    outcomes.length;
   return {
-    score: correlate(scoreOf),
-    value: correlate(({ value }) => value),
-    bait: correlate(({ bait }) => bait),
-    cost: correlate(({ cost }) => cost),
+    confusion,
     same: shareApart(0),
     swapped: shareApart(2),
     recalls: confusion.map((row, at) => row[at]! / sum(row)),
-    confusion,
   };
+}
+
+export function correlate(outcomes: Outcome[], measure: (signals: Signals) => number): number {
+  return spearman(
+    outcomes.map(({ labels }) => measure(labels)),
+    outcomes.map(({ predicted }) => measure(predicted)),
+  );
 }

@@ -1,44 +1,75 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { z } from 'zod';
+import type { Preview } from '../../../apps/server/src/preview/preview';
 import type { ADVISERS } from '../../../apps/server/src/scoring/built-in/learned/weights';
-import { fingerprint, readPublicSet, readVerdicts, type PublicRow, type RatedItem } from '../data';
-
-export type Adviser = (typeof ADVISERS)[number];
+import { readJsonl } from '../../jsonl';
+import {
+  fingerprint,
+  level,
+  ratedSchema,
+  readPublicSet,
+  readVerdicts,
+  type PublicRow,
+  type RatedItem,
+} from '../data';
 
 export interface Corpus {
   verdicts: RatedItem[];
-  /** Rows from `labels/`. They only ever teach, and are never graded on. */
+  /** The model-labelled rows in `labels/`. They only teach, and count towards no figure. */
   extra: RatedItem[];
-  advice: Record<Adviser, PublicRow[]>;
+  advice: Record<(typeof ADVISERS)[number], PublicRow[]>;
 }
 
-/** Only the texts of test rows are looked at, to keep their twins out of training. */
-function testFingerprints(folder: string): Set<string> {
+const LABELS = join(import.meta.dirname, '../labels');
+
+/** Only the texts of test rows are used, to keep their twins out of training. */
+function testTexts(folder: string): string[] {
   const texts = readdirSync(join(folder, 'signals'))
     .flatMap((file) => /^(.+)\.test\.jsonl\.gz$/.exec(file)?.[1] ?? [])
     .flatMap((name) => readPublicSet(folder, name, 'test').map(({ text }) => text));
-  const titles = readVerdicts(folder, 'test').map(({ preview }) => preview.title);
-  return new Set([...texts, ...titles].map(fingerprint));
+  return [...texts, ...readVerdicts(folder, 'test').map(({ preview }) => preview.title)];
+}
+
+/** A teaser may be met as a headline or as a post, so it is taught as each in turn. */
+export function teaserPreview(title: string, turn: number): Preview {
+  return { sourceType: turn % 3 === 0 ? 'social' : 'article', title };
+}
+
+function readExtraItems(teasers: PublicRow[]): RatedItem[] {
+  const texts = new Map(teasers.map(({ id, text }) => [id, text]));
+  const rated = readJsonl(
+    join(LABELS, 'public-rows.jsonl'),
+    z.tuple([z.string(), level, level, level]),
+  ).flatMap(([id, value, bait, cost], at) => {
+    const text = texts.get(id);
+    return text ? { preview: teaserPreview(text, at), labels: { value, bait, cost } } : [];
+  });
+  return [...rated, ...readJsonl(join(LABELS, 'written-items.jsonl'), ratedSchema)];
 }
 
 export function readCorpus(folder: string): Corpus {
-  const reserved = testFingerprints(folder);
-  const isFree = (text: string) => !reserved.has(fingerprint(text));
+  const taken = new Set(testTexts(folder).map(fingerprint));
+  const isFree = (text: string) => !taken.has(fingerprint(text));
   const freeItems = (items: RatedItem[]) => items.filter(({ preview }) => isFree(preview.title));
-  const freeRows = (...names: string[]) =>
-    names
-      .flatMap((name) => readPublicSet(folder, name, 'train'))
-      .filter(({ text }) => isFree(text));
+  const freeRows = (rows: PublicRow[]) => rows.filter(({ text }) => isFree(text));
+  const read = (name: string) => readPublicSet(folder, name, 'train');
 
-  // The other public sets are copyleft or state no licence, so their labels are never read here.
+  const teasers = [...read('bait-webis17'), ...read('bait-ta1c-es')];
+  const verdicts = freeItems(readVerdicts(folder, 'train'));
+  const extra = freeItems(readExtraItems(teasers));
+  // An adviser that had seen a rated item would look wiser in training than it is.
+  for (const { preview } of [...verdicts, ...extra]) taken.add(fingerprint(preview.title));
+
+  // The other public sets are copyleft or state no licence, so nothing is learned from them.
   const advice = {
-    teaser: freeRows('bait-webis17', 'bait-ta1c-es'),
-    viral: freeRows('bait-chakraborty'),
-    informative: freeRows('value-crisislex'),
-    gloomy: freeRows('cost-tweeteval-emotion'),
-    offensive: freeRows('cost-tweeteval-offensive'),
+    teaser: freeRows(teasers),
+    viral: freeRows(read('bait-chakraborty')),
+    informative: freeRows(read('value-crisislex')),
+    gloomy: freeRows(read('cost-tweeteval-emotion')),
+    offensive: freeRows(read('cost-tweeteval-offensive')),
   };
-  return { verdicts: freeItems(readVerdicts(folder, 'train')), extra: [], advice };
+  return { verdicts, extra, advice };
 }
 
 /** Texts known to be English or Spanish, which decide what counts as a known word. */

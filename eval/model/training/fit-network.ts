@@ -1,17 +1,17 @@
-import { randomLcg, randomNormal } from 'd3-random';
-import { shuffle } from 'simple-statistics';
+import { randomNormal } from 'd3-random';
+import { mean, shuffle } from 'simple-statistics';
 import {
   runNetwork,
   type Network,
 } from '../../../apps/server/src/scoring/built-in/learned/network';
 
 export interface Lesson {
-  inputs: Float32Array;
+  inputs: number[];
   target: number;
   weight: number;
 }
 
-export const PLAN = { members: 4, units: 16, epochs: 12, batch: 32, rate: 0.003, decay: 0.3 };
+const PLAN = { units: 24, epochs: 30, batch: 64, rate: 0.005 };
 const LAYERS = ['direct', 'hidden', 'output'] as const;
 
 function blank(size: number): Network {
@@ -22,28 +22,36 @@ function blank(size: number): Network {
   };
 }
 
-function addGradient(network: Network, lesson: Lesson, gradient: Network): void {
+function addGradient(
+  network: Network,
+  lesson: Lesson,
+  gradient: Network,
+  sums: Float64Array<ArrayBuffer>,
+) {
   const { inputs, target, weight } = lesson;
-  const size = inputs.length;
-  const activations = new Float32Array(PLAN.units);
-  const error = weight * (runNetwork(network, inputs, activations) - target);
   const { direct, hidden, output } = gradient;
-  for (let at = 0; at < size; at++) direct[at]! += error * inputs[at]!;
-  for (let unit = 0; unit < PLAN.units; unit++) {
-    if (activations[unit] === 0) continue;
-    output[unit]! += error * activations[unit]!;
-    const blame = error * network.output[unit]!;
-    for (let at = 0, from = unit * size; at < size; at++) hidden[from + at]! += blame * inputs[at]!;
+  const units = output.length;
+  const error = weight * (runNetwork(network, inputs, sums.fill(0)) - target);
+  for (let unit = 0; unit < units; unit++) {
+    output[unit]! += error * Math.max(0, sums[unit]!);
+    sums[unit] = sums[unit]! > 0 ? error * network.output[unit]! : 0;
+  }
+  for (let at = 0; at < inputs.length; at++) {
+    const input = inputs[at]!;
+    if (input === 0) continue;
+    direct[at]! += error * input;
+    for (let unit = 0; unit < units; unit++) hidden[at * units + unit]! += sums[unit]! * input;
   }
 }
 
 /** Squared error by AdamW, with a rate that falls to nothing. */
-function fitMember(lessons: Lesson[], random: () => number): Network {
+export function fitNetwork(lessons: Lesson[], decay: number, random: () => number): Network {
+  const scratch = new Float64Array(PLAN.units);
   const size = lessons[0]!.inputs.length;
-  const noise = randomNormal.source(random)(0, 0.06);
+  const noise = randomNormal.source(random);
   const [network, gradient, drift, spread] = [blank(size), blank(size), blank(size), blank(size)];
-  network.hidden = network.hidden.map(noise);
-  network.output = network.output.map(noise);
+  network.hidden = network.hidden.map(noise(0, 0.15));
+  network.output = network.output.map(noise(0, 0.02));
 
   const steps = PLAN.epochs * Math.ceil(lessons.length / PLAN.batch);
   let step = 0;
@@ -51,16 +59,16 @@ function fitMember(lessons: Lesson[], random: () => number): Network {
     const order = shuffle(lessons, random);
     for (let from = 0; from < order.length; from += PLAN.batch) {
       for (const lesson of order.slice(from, from + PLAN.batch)) {
-        addGradient(network, lesson, gradient);
+        addGradient(network, lesson, gradient, scratch);
       }
       const rate = PLAN.rate * (1 - step++ / steps) * Math.min(1, step / 100);
       for (const layer of LAYERS) {
         const [weights, g, m, v] = [network[layer], gradient[layer], drift[layer], spread[layer]];
-        const kept = 1 - rate * PLAN.decay;
+        const kept = 1 - rate * decay;
         for (let at = 0; at < weights.length; at++) {
           m[at] = 0.9 * m[at]! + 0.1 * g[at]!;
           v[at] = 0.99 * v[at]! + 0.01 * g[at]! * g[at]!;
-          weights[at] = kept * weights[at]! - (rate * m[at]!) / (Math.sqrt(v[at]!) + 0.01);
+          weights[at] = kept * weights[at]! - (rate * m[at]!) / (Math.sqrt(v[at]!) + 0.001);
         }
         g.fill(0);
       }
@@ -69,24 +77,20 @@ function fitMember(lessons: Lesson[], random: () => number): Network {
   return network;
 }
 
-/** The mean of several small networks, laid side by side as one. */
-export function fitNetwork(lessons: Lesson[], seed: number): Network {
-  const random = randomLcg(seed);
-  const members = Array.from({ length: PLAN.members }, () => fitMember(lessons, random));
+/** One network that gives the mean of these, made by laying their units side by side. */
+export function meanNetwork(members: Network[]): Network {
+  const { direct } = members[0]!;
+  const rowOf = ({ hidden, output }: Network, at: number) => [
+    ...hidden.subarray(at * output.length, (at + 1) * output.length),
+  ];
   return {
-    direct: members[0]!.direct.map(
-      (_, at) => members.reduce((sum, { direct }) => sum + direct[at]!, 0) / PLAN.members,
+    direct: direct.map((_, at) => mean(members.map((member) => member.direct[at]!))),
+    hidden: new Float32Array(
+      [...direct.keys()].flatMap((at) => members.flatMap((member) => rowOf(member, at))),
     ),
-    hidden: new Float32Array(members.flatMap(({ hidden }) => [...hidden])),
-    output: new Float32Array(members.flatMap(({ output }) => [...output])).map(
-      (weight) => weight / PLAN.members,
+    output: Float32Array.from(
+      members.flatMap(({ output }) => [...output]),
+      (weight) => weight / members.length,
     ),
   };
-}
-
-/** Moves every answer `factor` times as far from `centre`. */
-export function stretch(network: Network, centre: number, factor: number): Network {
-  const direct = network.direct.map((weight) => weight * factor);
-  direct[0]! += centre * (1 - factor);
-  return { ...network, direct, output: network.output.map((weight) => weight * factor) };
 }

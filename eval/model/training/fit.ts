@@ -1,121 +1,95 @@
-import { SIGNALS, type Signal, type Signals } from '@forelook/contract';
-import type { Preview } from '../../../apps/server/src/preview/preview';
-import { joinFeatures } from '../../../apps/server/src/scoring/built-in/learned/features';
+import type { Signals } from '@forelook/contract';
+import { randomLcg } from 'd3-random';
+import { answer } from '../../../apps/server/src/scoring/built-in/learned/answer';
 import {
-  gatherEvidence,
   poseQuestions,
-  type Evidence,
+  type Question,
 } from '../../../apps/server/src/scoring/built-in/learned/inputs';
 import type { Weights } from '../../../apps/server/src/scoring/built-in/learned/weights';
-import { feedShare } from '../../../apps/server/src/scoring/built-in/measured/focus';
-import { likelyMinutes, timeShare } from '../../../apps/server/src/scoring/built-in/measured/time';
-import { combine } from '../../../apps/server/src/scoring/built-in/shares';
 import type { Vocabulary } from '../../../apps/server/src/scoring/built-in/text/vocabulary';
-import { readWording, withoutWords } from '../../../apps/server/src/scoring/built-in/text/wording';
-import type { PublicRow, RatedItem } from '../data';
-import type { Adviser, Corpus } from './corpus';
-import { fitNetwork, stretch, type Lesson } from './fit-network';
-import { fitRidge } from './ridge';
+import type { PublicRow } from '../data';
+import type { Outcome } from '../grading/metrics';
+import { calibrate, outcomesOf } from './calibrate';
+import { teaserPreview, type Corpus } from './corpus';
+import { examine, examplesOf, FOLDS } from './examples';
+import { above, bySignal, fitAdviser, fitReaders } from './fit-linear';
+import { fitNetwork, meanNetwork, type Lesson } from './fit-network';
 
-interface Example {
-  evidence: Evidence;
-  labels: Signals;
-  weight: number;
-}
-
-const FOLDS = 5;
 const SEED = 0.42;
+const DECAY: Signals = { value: 0.9, bait: 0.55, cost: 0.9 };
 
-function bySignal<Value>(make: (signal: Signal) => Value): Record<Signal, Value> {
-  return { value: make('value'), bait: make('bait'), cost: make('cost') };
+function lessonOf({ inputs, guess, floor }: Question, level: number, importance: number): Lesson {
+  const { target, weight } = above(floor, level, importance);
+  return { inputs, target: target - guess, weight };
 }
 
-function examine(preview: Preview, vocabulary: Vocabulary): Evidence {
-  return gatherEvidence(preview, readWording(preview, vocabulary), vocabulary);
+/**
+ * People's clickbait ratings, put on the Bait scale. They count for little, as their "clickbait"
+ * takes in most of what is not hard news. TA1C's yes or no covers even a mild tease.
+ */
+function baitOfTeaser({ id, label }: PublicRow, turn: number) {
+  if (id.startsWith('bait-ta1c')) return { level: 13 + 33 * label, weight: 0.6 };
+  return { level: 10 + 55 * label, weight: turn % 5 < 2 ? 0.35 : 0 };
 }
 
-const allFeatures = ({ plain, hooks }: Evidence) =>
-  joinFeatures([
-    [plain, 1],
-    [hooks, 1],
-  ]);
-
-/** The share of the room above `floor` that reaches `level`, weighted to keep errors in points. */
-function above(floor: number, level: number, weight: number) {
-  return { target: (level / 100 - floor) / (1 - floor), weight: weight * (1 - floor) ** 2 };
-}
-
-export function fitAdvisers(advice: Corpus['advice'], vocabulary: Vocabulary) {
-  const fit = (rows: PublicRow[]) =>
-    fitRidge(
-      rows.map(({ text, label }) => ({
-        features: allFeatures(examine({ sourceType: 'article', title: text }, vocabulary)),
-        target: label,
-        weight: 1,
-      })),
-      2,
-    );
-  return {
-    teaser: fit(advice.teaser),
-    viral: fit(advice.viral),
-    informative: fit(advice.informative),
-    gloomy: fit(advice.gloomy),
-    offensive: fit(advice.offensive),
+/**
+ * Linear readers first, then networks that learn from what the readers said of rows that they had
+ * not seen. `unseen` holds each rated row's result from the network that was not taught it.
+ */
+export function fitModel(corpus: Corpus, vocabulary: Vocabulary): [Weights, unseen: Outcome[]] {
+  const adviceOf = (rows: PublicRow[]) =>
+    rows.map((row, at) => ({ ...row, evidence: examine(teaserPreview(row.text, at), vocabulary) }));
+  const advisers = {
+    viral: fitAdviser(adviceOf(corpus.advice.viral)),
+    informative: fitAdviser(adviceOf(corpus.advice.informative)),
+    gloomy: fitAdviser(adviceOf(corpus.advice.gloomy)),
+    offensive: fitAdviser(adviceOf(corpus.advice.offensive)),
   };
-}
-
-function fitLinear(examples: Example[]) {
-  const readable = examples.filter(({ evidence }) => !evidence.wording.unlearned);
-  const features = readable.map(({ evidence }) => allFeatures(evidence));
-  return bySignal((signal) =>
-    fitRidge(
-      readable.map(({ evidence: { preview, wording }, labels, weight }, at) => {
-        const floor =
-          signal === 'cost'
-            ? combine([timeShare(likelyMinutes(preview, wording)), feedShare(preview)])
-            : 0;
-        return { features: features[at]!, ...above(floor, labels[signal], weight) };
-      }),
-      1,
-    ),
-  );
-}
-
-export function fitModel(
-  items: RatedItem[],
-  advisers: Record<Adviser, Float32Array>,
-  vocabulary: Vocabulary,
-): Weights {
-  const examples = items.map(({ preview, labels }) => ({
-    evidence: examine(preview, vocabulary),
-    labels,
-    weight: 1,
+  const teasers = adviceOf(corpus.advice.teaser).map((row, at) => ({
+    ...row,
+    ...baitOfTeaser(row, at),
+    fold: at % FOLDS,
   }));
-  const lessons = bySignal((): Lesson[] => []);
-  for (let fold = 0; fold < FOLDS; fold++) {
-    const linear = { ...advisers, ...fitLinear(examples.filter((_, at) => at % FOLDS !== fold)) };
-    const held = examples.filter((_, at) => at % FOLDS === fold);
-    const wordless = held
-      .filter((_, at) => at % 4 === 0)
-      .map(({ evidence, labels }) => ({
-        evidence: gatherEvidence(evidence.preview, withoutWords(evidence.wording), vocabulary),
-        labels,
-        weight: 0.3,
-      }));
-    for (const { evidence, labels, weight } of [...held, ...wordless]) {
-      const questions = poseQuestions(evidence, linear);
-      for (const signal of SIGNALS) {
-        const { inputs, floor } = questions[signal];
-        lessons[signal].push({ inputs, ...above(floor, labels[signal], weight) });
-      }
+  const rated = examplesOf(corpus.verdicts, vocabulary);
+  const extra = examplesOf(corpus.extra, vocabulary);
+  const examples = [...rated, ...extra.map((example) => ({ ...example, graded: false }))];
+
+  const linearWithout = (left?: number) => ({
+    ...advisers,
+    ...fitReaders(examples.filter(({ fold }) => fold !== left)),
+    teaser: fitAdviser(teasers.filter(({ fold }) => fold !== left)),
+  });
+
+  const folds = Array.from({ length: FOLDS }, (_, held) => {
+    const linear = linearWithout(held);
+    const posed = examples
+      .filter(({ fold }) => fold === held)
+      .map((example) => ({ ...example, questions: poseQuestions(example.evidence, linear) }));
+    const lessons = bySignal((signal) =>
+      posed.map((item) => lessonOf(item.questions[signal], item.labels[signal], item.weight)),
+    );
+    for (const { evidence, level, weight, fold } of teasers) {
+      if (fold !== held || weight === 0) continue;
+      lessons.bait.push(lessonOf(poseQuestions(evidence, linear).bait, level, weight));
     }
-  }
-  const centres = { value: 0.38, bait: 0.2, cost: 0.15 };
-  return {
-    vocabulary,
-    linear: { ...advisers, ...fitLinear(examples) },
-    networks: bySignal((signal) =>
-      stretch(fitNetwork(lessons[signal], SEED), centres[signal], 1.15),
-    ),
-  };
+    return { lessons, graded: posed.filter(({ graded }) => graded) };
+  });
+
+  const random = randomLcg(SEED);
+  const members = folds.map((held) =>
+    bySignal((signal) => {
+      const taught = folds.flatMap((fold) => (fold === held ? [] : fold.lessons[signal]));
+      return fitNetwork(taught, DECAY[signal], random);
+    }),
+  );
+  const trials = folds.flatMap(({ graded }, at) =>
+    graded.map(({ questions, labels }) => ({
+      labels,
+      shares: bySignal((signal) => answer(questions[signal], members[at]![signal])),
+    })),
+  );
+
+  const spreads = calibrate(trials);
+  const networks = bySignal((signal) => meanNetwork(members.map((member) => member[signal])));
+  return [{ vocabulary, linear: linearWithout(), networks, spreads }, outcomesOf(trials, spreads)];
 }

@@ -15,9 +15,13 @@ function rounded(layers: Record<string, Float32Array>, step: number) {
   );
 }
 
-export function packWeights({ linear, networks }: Weights, vocabulary: VocabularyData): Buffer {
+export function packWeights(
+  { linear, networks, spreads }: Weights,
+  vocabulary: VocabularyData,
+): Buffer {
   const stored = {
     vocabulary,
+    spreads,
     linear: rounded(linear, LINEAR_STEP),
     networks: Object.fromEntries(
       Object.entries(networks).map(([name, layers]) => [name, rounded(layers, NETWORK_STEP)]),

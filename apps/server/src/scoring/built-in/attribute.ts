@@ -9,7 +9,7 @@ import type { Passage, Wording } from './text/wording';
 /** The points by which each token of the title and description moved one signal. */
 export type Influence = (token: Token) => number;
 
-const QUOTED_FROM_POINTS = 1.5;
+const QUOTED_FROM_POINTS = 3;
 
 export function measureInfluence({ title, description }: Wording, vocabulary: Vocabulary) {
   const inTitle = new Map(

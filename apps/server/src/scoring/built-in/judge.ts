@@ -2,23 +2,17 @@ import { clampSignal, type Signal } from '@forelook/contract';
 import type { Preview } from '../../preview/preview';
 import { measureInfluence, mentionCauses, quotesOf, wordingCauses } from './attribute';
 import type { Cause, CauseKinds, Judgement } from './causes';
-import { dot, siteFeatures } from './learned/features';
+import { answer, spreadOut } from './learned/answer';
+import { dot, siteFeatures, topicFeatures } from './learned/features';
 import { gatherEvidence, poseQuestions } from './learned/inputs';
-import { runNetwork } from './learned/network';
-import { pullsOf } from './learned/pull';
+import { allHookFeatures, pullsOf } from './learned/pull';
 import { shippedWeights, type Weights } from './learned/weights';
 import { readBody } from './measured/body';
+import { declaredValue } from './measured/declared';
 import { feedShare, pageDistractions } from './measured/focus';
 import { likelyMinutes, timeShare } from './measured/time';
-import { clamp, combine } from './shares';
+import { combine, ramp } from './shares';
 import { readWording } from './text/wording';
-
-/** How far each network's answer is trusted. No title alone earns either end of a scale. */
-const LEARNED_RANGE: Record<Signal, [number, number]> = {
-  value: [0.03, 0.9],
-  bait: [0.02, 0.8],
-  cost: [0, 0.75],
-};
 
 function cause<Kind>(kind: Kind, points: number, quotes: string[] = []): Cause<Kind> {
   return { kind, points, quotes };
@@ -30,9 +24,14 @@ function ranked<Kind>(causes: Cause<Kind>[]): Cause<Kind>[] {
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points));
 }
 
+/** Points count for less towards either end of the scale. */
+function nudge(level: number, points: number): number {
+  return level + points * ramp(points > 0 ? 100 - level : level, 0, 35);
+}
+
 /** The three signals and what moved each, before any of it is put into words. */
 export function judgePreview(preview: Preview, weights: Weights = shippedWeights()): Judgement {
-  const { vocabulary, linear, networks } = weights;
+  const { vocabulary, linear, networks, spreads } = weights;
   const wording = readWording(preview, vocabulary);
   const wordingJudged = !wording.unlearned && /\p{L}/u.test(preview.title);
   const body = readBody(preview, !wording.unlearned);
@@ -40,24 +39,35 @@ export function judgePreview(preview: Preview, weights: Weights = shippedWeights
   const influenceOn = measureInfluence(wording, vocabulary);
 
   const questions = poseQuestions(gatherEvidence(preview, wording, vocabulary), linear);
-  function level(signal: Signal, measured: number[] = []): number {
-    const { inputs, floor } = questions[signal];
-    const learned = clamp(runNetwork(networks[signal], inputs), ...LEARNED_RANGE[signal]);
-    return 100 * combine([floor, learned, ...measured]);
+  function learned(signal: Signal): number {
+    const hedged = answer(questions[signal], networks[signal]);
+    return wording.unlearned ? hedged : spreadOut(hedged, spreads[signal]);
   }
 
-  const strains = [...distractions.map(([, share]) => share), ...body.moods.map((m) => m.share)];
+  const promised = 100 * learned('value');
+  const found: Cause<CauseKinds['value']>[] = [
+    ...declaredValue(preview, promised).map(([kind, points]) => cause(kind, points)),
+    ...body.traits.map(([kind, points]) => cause(kind, points)),
+    ...body.topics.map(({ kind, weight, matches }) => {
+      const points = 100 * weight * dot(topicFeatures(kind), linear.value);
+      return cause(kind, points, quotesOf(preview.text ?? '', matches));
+    }),
+  ];
+  const strains = [...distractions.map(([, part]) => part), ...body.moods.map((m) => m.weight)];
+  const provoking = wording.hooks.filter(({ kind }) => kind === 'provokes');
+  const provocation = 100 * dot(allHookFeatures(provoking), linear.cost);
+
   return {
-    value: clampSignal(body.traits.reduce((sum, [, points]) => sum + points, level('value'))),
-    bait: clampSignal(level('bait')),
-    cost: clampSignal(level('cost', strains)),
+    value: clampSignal(found.reduce((level, { points }) => nudge(level, points), promised)),
+    bait: clampSignal(100 * learned('bait')),
+    cost: clampSignal(100 * combine([learned('cost'), ...strains])),
     wordingJudged,
     causes: {
       value: ranked<CauseKinds['value']>([
         ...mentionCauses(wording, ({ topics }) => topics, influenceOn(linear.value)),
         ...wordingCauses(wording, influenceOn(linear.value)),
         cause('site', 100 * dot(siteFeatures(preview.host), linear.value)),
-        ...body.traits.map(([kind, points]) => cause(kind, points)),
+        ...found,
       ]),
       bait: ranked<CauseKinds['bait']>([
         ...pullsOf(wording.hooks, linear.bait).map(({ kind, share, hooks }) =>
@@ -70,8 +80,9 @@ export function judgePreview(preview: Preview, weights: Weights = shippedWeights
         cause('feed', 100 * feedShare(preview)),
         ...distractions.map(([kind, share]) => cause(kind, 100 * share)),
         ...mentionCauses(wording, ({ moods }) => moods, influenceOn(linear.cost)),
-        ...body.moods.map(({ kind, share, matches }) =>
-          cause(kind, 100 * share, quotesOf(preview.text ?? '', matches)),
+        cause('anger', provocation, quotesOf(preview.title, provoking)),
+        ...body.moods.map(({ kind, weight, matches }) =>
+          cause(kind, 100 * weight, quotesOf(preview.text ?? '', matches)),
         ),
       ]),
     },

@@ -1,11 +1,12 @@
 import type { SourceType } from '@forelook/contract';
 import type { Preview } from '../../../preview/preview';
+import type { Topic } from '../causes';
 import { STOP_WORDS } from '../lexicon/function-words';
 import { domainsOf, siteKindOf } from '../lexicon/sites';
 import type { HookMatch } from '../text/hooks';
 import { isWord, type Token } from '../text/tokens';
 import { VECTOR_SIZE, VECTOR_STEPS, type Vocabulary } from '../text/vocabulary';
-import type { Passage, Wording } from '../text/wording';
+import type { Passage } from '../text/wording';
 
 /** A sparse vector: `amounts[i]` belongs at `slots[i]`. */
 export interface Features {
@@ -18,16 +19,18 @@ export const SLOTS = HASHED_SLOTS + VECTOR_SIZE;
 
 /** How freely each family of features may move a prediction. Chosen by cross-validation. */
 export const SCALE = {
+  constant: 2,
   word: 0.7,
-  pair: 0.45,
+  pair: 0.6,
   letters: 0.22,
-  meaning: 0.4,
-  edge: 0.12,
-  topic: 0.35,
+  meaning: 0.14,
+  edge: 0.3,
+  topic: 0.3,
   description: 0.35,
   format: 0.5,
-  domain: 0.35,
+  domain: 0.25,
   site: 0.5,
+  siteLetters: 0.18,
   hookKind: 0.5,
   hook: 0.3,
 };
@@ -43,6 +46,13 @@ function add(features: Features, slot: number, amount: number): void {
   features.amounts.push(amount);
 }
 
+function addSpelling(features: Features, word: string, amount: number): void {
+  const spelling = `<${word.slice(0, 30)}>`;
+  for (let from = 0; from + 4 <= spelling.length; from++) {
+    add(features, slotOf(spelling, from, from + 4), amount);
+  }
+}
+
 function named(amounts: [name: string, amount: number][]): Features {
   return { slots: amounts.map(([name]) => slotOf(name)), amounts: amounts.map((pair) => pair[1]) };
 }
@@ -54,7 +64,7 @@ export function formatOf({ sourceType }: Preview): SourceType {
 }
 
 /** The mean word vector, shrunk for few words. `among` counts the words of the whole passage. */
-export function meaningOf(tokens: Token[], vocabulary: Vocabulary, among = tokens): number[] {
+function meaningOf(tokens: Token[], vocabulary: Vocabulary, among = tokens): number[] {
   const weightOf = ({ key }: Token) => (STOP_WORDS.has(key) ? 0.4 : 1);
   const total = among.filter(isWord).reduce((sum, token) => sum + weightOf(token), 1.5);
   const meaning = new Array<number>(VECTOR_SIZE).fill(0);
@@ -78,11 +88,7 @@ export function passageFeatures(passage: Passage, vocabulary: Vocabulary, only?:
     add(features, slotOf(`word ${key}`), each * SCALE.word);
     if (at === 0) add(features, slotOf(`first ${key}`), SCALE.edge);
     else add(features, slotOf(`pair ${tokens[at - 1]!.key} ${key}`), each * SCALE.pair);
-    if (!isWord(token)) return;
-    const spelling = `<${key.slice(0, 24)}>`;
-    for (let from = 0; from + 4 <= spelling.length; from++) {
-      add(features, slotOf(spelling, from, from + 4), each * SCALE.letters);
-    }
+    if (isWord(token)) addSpelling(features, key, each * SCALE.letters);
   });
 
   const matches = [...passage.topics, ...passage.moods];
@@ -99,14 +105,17 @@ export function passageFeatures(passage: Passage, vocabulary: Vocabulary, only?:
   return features;
 }
 
+export function topicFeatures(topic: Topic): Features {
+  return named([[`about ${topic}`, SCALE.topic]]);
+}
+
 export function siteFeatures(host = ''): Features {
+  const domains = domainsOf(host).filter((domain) => domain !== 'com');
+  const features = named(domains.map((domain) => [`domain ${domain}`, SCALE.domain]));
   const kind = siteKindOf(host);
-  const features = named(
-    domainsOf(host)
-      .filter((domain) => domain !== 'com')
-      .map((domain) => [`domain ${domain}`, SCALE.domain]),
-  );
   if (kind) add(features, slotOf(`site ${kind}`), SCALE.site);
+  // Capitals keep the pieces of a site's name apart from those of a title's words.
+  addSpelling(features, host.replace(/\.[^.]*$/, '').toUpperCase(), SCALE.siteLetters);
   return features;
 }
 
@@ -118,22 +127,22 @@ export function hookFeatures({ kind, strong, tokens }: HookMatch): Features {
   ]);
 }
 
-export function joinFeatures(parts: [features: Features, scale: number][]): Features {
-  const joined: Features = { slots: [], amounts: [] };
-  for (const [{ slots, amounts }, scale] of parts) {
-    slots.forEach((slot, at) => add(joined, slot, amounts[at]! * scale));
-  }
-  return joined;
+export function scaled({ slots, amounts }: Features, scale: number): Features {
+  return { slots, amounts: amounts.map((amount) => amount * scale) };
 }
 
-/** All but the hooks and the length, which must only ever push one way. */
-export function plainFeatures(preview: Preview, wording: Wording, vocabulary: Vocabulary) {
-  return joinFeatures([
-    [named([['constant', 2]]), 1],
-    [named([[`format ${formatOf(preview)}`, SCALE.format]]), 1],
-    [siteFeatures(preview.host), 1],
-    [passageFeatures(wording.title, vocabulary), 1],
-    [passageFeatures(wording.description, vocabulary), SCALE.description],
+export function joined(parts: Features[]): Features {
+  const none: number[] = [];
+  return {
+    slots: none.concat(...parts.map(({ slots }) => slots)),
+    amounts: none.concat(...parts.map(({ amounts }) => amounts)),
+  };
+}
+
+export function formatFeatures(preview: Preview): Features {
+  return named([
+    ['constant', SCALE.constant],
+    [`format ${formatOf(preview)}`, SCALE.format],
   ]);
 }
 

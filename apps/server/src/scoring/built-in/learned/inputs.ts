@@ -1,4 +1,4 @@
-import type { Signal } from '@forelook/contract';
+import { SIGNALS, type Signal } from '@forelook/contract';
 import type { Preview } from '../../../preview/preview';
 import { exactMinutesOf, isWatched } from '../length';
 import { STOP_WORDS } from '../lexicon/function-words';
@@ -10,22 +10,33 @@ import { combine } from '../shares';
 import { isWord } from '../text/tokens';
 import type { Vocabulary } from '../text/vocabulary';
 import { TOPICS, type Passage, type Wording } from '../text/wording';
-import { dot, formatOf, meaningOf, plainFeatures, type Features } from './features';
+import {
+  dot,
+  formatFeatures,
+  formatOf,
+  passageFeatures,
+  SCALE,
+  scaled,
+  siteFeatures,
+  type Features,
+} from './features';
 import { allHookFeatures, HOOKS, pullsOf } from './pull';
-import { CHANNELS, type Weights } from './weights';
+import { CHANNELS, type Channel, type Weights } from './weights';
 
 /** All that can be worked out from an item before any weight is applied. */
 export interface Evidence {
   preview: Preview;
   wording: Wording;
-  plain: Features;
-  hooks: Features;
+  features: Record<'format' | 'site' | 'title' | 'description' | 'hooks', Features>;
   outline: number[];
+  /** The share of Cost that length and the surrounding feed account for. */
+  burden: number;
 }
 
-/** A signal is `floor`, plus the network's share of the room that is left above it. */
+/** A signal is `floor`, plus a share of the room above it: `guess` as the network corrects it. */
 export interface Question {
-  inputs: Float32Array;
+  inputs: number[];
+  guess: number;
   floor: number;
 }
 
@@ -54,18 +65,27 @@ function outlineOf(preview: Preview, wording: Wording, vocabulary: Vocabulary): 
     shareOf((key) => !vocabulary.has(key)),
     shareOf((key) => key.length >= 9),
     ...[/^(i|im|my|me)$/, /^your?$/, /^(this|these)$/, /^#$/, /^"$/, /^[|-]$/, /^\d/].map(has),
-    ...meaningOf(tokens, vocabulary),
   ];
 }
 
-export function gatherEvidence(preview: Preview, wording: Wording, vocabulary: Vocabulary) {
+export function gatherEvidence(
+  preview: Preview,
+  wording: Wording,
+  vocabulary: Vocabulary,
+): Evidence {
   return {
     preview,
     wording,
-    plain: plainFeatures(preview, wording, vocabulary),
-    hooks: allHookFeatures(wording.hooks),
+    features: {
+      format: formatFeatures(preview),
+      site: siteFeatures(preview.host),
+      title: passageFeatures(wording.title, vocabulary),
+      description: scaled(passageFeatures(wording.description, vocabulary), SCALE.description),
+      hooks: allHookFeatures(wording.hooks),
+    },
     outline: outlineOf(preview, wording, vocabulary),
-  } satisfies Evidence;
+    burden: combine([timeShare(likelyMinutes(preview, wording)), feedShare(preview)]),
+  };
 }
 
 /** Word counts are left out: so few training rows have one that it would betray their source. */
@@ -76,24 +96,40 @@ function runningTime(preview: Preview): number[] {
   );
 }
 
+/** Brings shares of a scale to about the size of the inputs that are 0 or 1. */
+const amplified = (shares: number[]) => shares.map((share) => 4 * share);
+
 /** Bait's network never sees a hook, and Cost's never sees a length: those only raise the floor. */
 export function poseQuestions(
-  { preview, wording, plain, hooks, outline }: Evidence,
+  { preview, wording, features, outline, burden }: Evidence,
   linear: Weights['linear'],
 ): Record<Signal, Question> {
+  const { format, site, title, description, hooks } = features;
+  const plain = (name: Channel) =>
+    [format, site, title, description].reduce((sum, part) => sum + dot(part, linear[name]), 0);
+  const whole = (name: Channel) => plain(name) + dot(hooks, linear[name]);
   const pulls = pullsOf(wording.hooks, linear.bait);
-  const shared = [1, ...CHANNELS.map((name) => 4 * (dot(plain, linear[name]) - 0.3)), ...outline];
-  const hooked = [
-    ...shared,
-    ...CHANNELS.map((name) => 4 * dot(hooks, linear[name])),
-    ...HOOKS.map((kind) => 4 * (pulls.find((pull) => pull.kind === kind)?.share ?? 0)),
+
+  const unhooked = [
+    1,
+    ...outline,
+    ...amplified([
+      ...CHANNELS.map((name) => plain(name) - 0.3),
+      ...[site, title].flatMap((part) => SIGNALS.map((name) => dot(part, linear[name]))),
+    ]),
   ];
+  const hooked = [
+    ...unhooked,
+    ...amplified([
+      ...CHANNELS.map((name) => dot(hooks, linear[name])),
+      ...HOOKS.map((kind) => pulls.find((pull) => pull.kind === kind)?.share ?? 0),
+    ]),
+  ];
+  const timed = runningTime(preview);
+  const pull = combine(pulls.map(({ share }) => share));
   return {
-    value: { inputs: new Float32Array([...hooked, ...runningTime(preview)]), floor: 0 },
-    bait: { inputs: new Float32Array(shared), floor: combine(pulls.map(({ share }) => share)) },
-    cost: {
-      inputs: new Float32Array(hooked),
-      floor: combine([timeShare(likelyMinutes(preview, wording)), feedShare(preview)]),
-    },
+    value: { inputs: [...hooked, ...timed], guess: whole('value'), floor: 0 },
+    bait: { inputs: [...unhooked, ...timed], guess: plain('bait'), floor: pull },
+    cost: { inputs: hooked, guess: whole('cost'), floor: burden },
   };
 }

@@ -1,26 +1,20 @@
-/** One hidden layer of rectified units, beside a direct path. The first input is always 1. */
-export interface Network {
-  direct: Float32Array;
-  /** A row of input weights for each hidden unit. */
-  hidden: Float32Array;
-  output: Float32Array;
-}
+/** One hidden layer of rectified units, beside a direct path. */
+export type Network = Record<'direct' | 'hidden' | 'output', Float32Array>;
 
-/** Training passes `activations` to learn what each hidden unit gave. */
+/** `hidden` holds a row of unit weights for each input. `sums` is left with what each unit got. */
 export function runNetwork(
   { direct, hidden, output }: Network,
-  inputs: Float32Array,
-  activations?: Float32Array,
+  inputs: number[],
+  sums = new Float64Array(output.length),
 ): number {
-  const size = inputs.length;
+  const units = output.length;
   let result = 0;
-  for (let at = 0; at < size; at++) result += direct[at]! * inputs[at]!;
-  for (let unit = 0; unit < output.length; unit++) {
-    let sum = 0;
-    for (let at = 0, from = unit * size; at < size; at++) sum += hidden[from + at]! * inputs[at]!;
-    const activation = Math.max(0, sum);
-    if (activations) activations[unit] = activation;
-    result += activation * output[unit]!;
+  for (let at = 0; at < inputs.length; at++) {
+    const input = inputs[at]!;
+    if (input === 0) continue;
+    result += direct[at]! * input;
+    for (let unit = 0; unit < units; unit++) sums[unit]! += hidden[at * units + unit]! * input;
   }
+  for (let unit = 0; unit < units; unit++) result += Math.max(0, sums[unit]!) * output[unit]!;
   return result;
 }

@@ -1,6 +1,6 @@
 import type { Hook } from '../causes';
 import type { HookMatch } from '../text/hooks';
-import { dot, hookFeatures, joinFeatures, type Features } from './features';
+import { dot, hookFeatures, joined, scaled, type Features } from './features';
 
 export const HOOKS: Hook[] = [
   'withholds',
@@ -23,8 +23,8 @@ export interface Pull {
   hooks: HookMatch[];
 }
 
-const LEAST_STRENGTH = { mild: 0.02, strong: 0.08 };
-const GAIN = 1.2;
+const LEAST_STRENGTH = { mild: 0.025, strong: 0.14 };
+const GAIN = 1.35;
 
 function byKind(hooks: HookMatch[]): HookMatch[][] {
   const groups = HOOKS.map((kind) => hooks.filter((hook) => hook.kind === kind));
@@ -32,10 +32,8 @@ function byKind(hooks: HookMatch[]): HookMatch[][] {
 }
 
 export function allHookFeatures(hooks: HookMatch[]): Features {
-  return joinFeatures(
-    byKind(hooks).flatMap((group) =>
-      group.map((hook): [Features, number] => [hookFeatures(hook), 1 / Math.sqrt(group.length)]),
-    ),
+  return joined(
+    byKind(hooks).map((group) => scaled(joined(group.map(hookFeatures)), group.length ** -0.5)),
   );
 }
 

@@ -8,6 +8,7 @@ import { createVocabulary } from '../text/vocabulary';
 /** What the public sets teach. Their labels are not on our scale, so they only advise. */
 export const ADVISERS = ['teaser', 'viral', 'informative', 'gloomy', 'offensive'] as const;
 export const CHANNELS = [...SIGNALS, ...ADVISERS] as const;
+export type Channel = (typeof CHANNELS)[number];
 
 export const WEIGHTS_FILE = new URL('./weights.bin', import.meta.url);
 
@@ -24,6 +25,7 @@ const weightsSchema = z.object({
     .transform(createVocabulary),
   linear: z.record(z.enum(CHANNELS), floats),
   networks: z.record(z.enum(SIGNALS), z.object({ direct: floats, hidden: floats, output: floats })),
+  spreads: z.record(z.enum(SIGNALS), z.object({ centre: z.number(), factor: z.number() })),
 });
 
 export type Weights = z.output<typeof weightsSchema>;

@@ -1,7 +1,6 @@
 const wordSet = (words: string) => new Set(words.trim().split(/\s+/));
 
-/** English and Spanish words that say nothing when quoted alone. */
-export const STOP_WORDS = wordSet(`
+export const ENGLISH_STOP_WORDS = wordSet(`
   a about above across after again against ago all almost along already also always am amid among an and another any anyone anything
   are arent around as at away back be because been before behind being below best better between big both but by came can cannot cant
   come comes coming could couldnt day days did didnt do does doesnt doing done dont down during each eight else end enough even ever
@@ -13,10 +12,15 @@ export const STOP_WORDS = wordSet(`
   she should shouldnt show shows since six so some someone something soon start still such take takes taking tell tells ten than that thats the their them then
   there these they theyre thing things think this those though thought three through till time times to today together told too top toward
   try trying two under until up upon us use used user uses using very via vs want wants was wasnt way ways we week well went were weve what whats when
-  where whether which while who whole whom whose why will with within without wont would wouldnt www com year years yes yet you youd youll your youre yours yourself youve
+  where whether which while who whole whom whose why will with within without wont would wouldnt www com year years yes yet you youd youll your youre yours yourself youve`);
+
+const SPANISH_STOP_WORDS = wordSet(`
   al algo ante antes aqui asi aun cada como con contra cual cuales cuando de del desde despues donde dos el ella ellos en entre era es esa ese eso
   esta estan estas este esto estos fue ha hace han hasta hay hoy la las le les lo los mas mi muy ni nos nueva nuevo otra otro para pero por porque puede
   que quien se segun ser sera si sin sobre son su sus tambien te tiene todo todos tras tu un una uno unos va ya y`);
+
+/** Words that say nothing when quoted alone. */
+export const STOP_WORDS = new Set([...ENGLISH_STOP_WORDS, ...SPANISH_STOP_WORDS]);
 
 /**
  * Common words of Latin-script languages that the model has not learned. A large English vocabulary
@@ -28,6 +32,7 @@ export const FOREIGN_WORDS = wordSet(`
   du des et est une pour dans sur avec pas qui au aux ce cette ces sont il elle nous vous je ses leur mais ou tout tous apres fait etre
   chez sans pourquoi quand faire votre notre contre cest dun dune
   nao uma um em da das os ao aos na nas seu sua mais muito voce foi sao tem pelo pela isso meu minha ele ela com sem apos veja tudo novo melhor
+  receita agora ainda depois hoje fazer diz vai pode tambem quem quando onde nossa nosso
   di che della delle degli dei nel nella gli sono piu anche perche questo questa alla dal sul cosa ecco
   het een van voor niet zijn op te naar ook bij wordt dat deze hoe waarom ik uit aan
   och att det som pa ar av inte og ikke jeg er til har ett ja ei

@@ -57,7 +57,8 @@ export const STRONG_HOOKS: Lexicon<Hook> = [
   [
     'flatters',
     `{will|that'll|to|guaranteed to} make you {cry|laugh|smile|feel|say|want|question|rethink|cringe|go},
-    {will|that'll} {leave|have|make|give} you, restore your faith {|in humanity}, {will|can} {understand|relate},
+    {will|that'll} {leave|have|make|give} you, {will|that'll} {make|melt|break|warm} your {heart|day},
+    restore your faith {|in humanity}, {will|can} {understand|relate},
     can {we|you} {guess|pass|spot|name|solve|find}, how well do you, we know your, only {a genius|geniuses|true fans},
     {you've|you have} been {doing|using|eating|making} {it|this|them|} wrong, you're doing {it|this} wrong,
     you {didn't|never|probably didn't|probably don't|may not|might not} {know|knew|notice|noticed}, too real`,

@@ -1,16 +1,25 @@
 import type { Preview } from '../../../preview/preview';
-import type { BodyTrait, Mood } from '../causes';
+import type { BodyTrait, Mood, Topic } from '../causes';
 import { basisOf } from '../length';
 import { ramp } from '../shares';
 import { createPhraseFinder, type Match } from '../text/phrases';
 import { tokenize } from '../text/tokens';
-import { findMoods } from '../text/wording';
+import { findMoods, findTopics } from '../text/wording';
 
-export interface Body {
+/** Something that runs through the text, and how much it counts. */
+interface Theme<Kind> {
+  kind: Kind;
+  weight: number;
+  matches: Match<Kind>[];
+}
+
+interface Body {
   /** Points of Value. An ordinary article earns about none, since its title is rated as if so. */
   traits: [BodyTrait, number][];
-  /** Moods that run through the text, as shares of Cost. */
-  moods: { kind: Mood; share: number; matches: Match<Mood>[] }[];
+  /** Weighed against the same topic in a title. */
+  topics: Theme<Topic>[];
+  /** Weighed as shares of Cost. */
+  moods: Theme<Mood>[];
 }
 
 /** Enough text to measure rates from, and little enough to stay quick. */
@@ -27,21 +36,31 @@ const findFiller = createPhraseFinder([
   ],
 ]);
 
+/** It takes several different words to make a theme, so one stray mention counts for nothing. */
+function themesOf<Kind>(found: Match<Kind>[], mostWeight: number): Theme<Kind>[] {
+  return [...new Set(found.map(({ kind }) => kind))].map((kind) => {
+    const matches = found.filter((match) => match.kind === kind);
+    const distinct = new Set(matches.map(({ tokens }) => tokens[0]!.key.slice(0, 4))).size;
+    return { kind, matches, weight: mostWeight * ramp(distinct, 3, 8) };
+  });
+}
+
 export function readBody(preview: Preview, wordingJudged: boolean): Body {
-  if (basisOf(preview) !== 'full_text') return { traits: [], moods: [] };
+  if (basisOf(preview) !== 'full_text') return { traits: [], topics: [], moods: [] };
   const { text = '', words = 0, structure } = preview;
   const sample = tokenize(text.slice(0, SAMPLE_LENGTH));
   const readable = wordingJudged ? sample : [];
   const sampledWords = Math.max(150, sample.length, Math.min(words, SAMPLE_LENGTH / 6));
-  const perHundred = (count: number) => (100 * count) / sampledWords;
   const figures = new Set(sample.filter(({ kind }) => kind === 'number').map(({ text }) => text));
   const briefByNature =
-    preview.sourceType !== 'article' || structure?.declaredTypes.includes('Recipe');
+    preview.sourceType !== 'article' ||
+    preview.durationSeconds ||
+    structure?.declaredTypes.includes('Recipe');
 
   const traits: Body['traits'] = [
     ['depth', 10 * ramp(Math.log(words), Math.log(700), Math.log(4000))],
     ['thin', briefByNature ? 0 : -8 * ramp(words, 250, 60)],
-    ['specifics', 3 * ramp(perHundred(figures.size), 1.5, 4)],
+    ['specifics', 3 * ramp((100 * figures.size) / sampledWords, 1.5, 4)],
     ['filler', -7 * ramp(findFiller(readable).length, 1, 4)],
   ];
   if (structure) {
@@ -56,11 +75,9 @@ export function readBody(preview: Preview, wordingJudged: boolean): Body {
     );
   }
 
-  const found = findMoods(readable);
-  const moods = [...new Set(found.map(({ kind }) => kind))].map((kind) => {
-    const matches = found.filter((match) => match.kind === kind);
-    const distinct = new Set(matches.map(({ tokens }) => tokens[0]!.key)).size;
-    return { kind, matches, share: distinct < 3 ? 0 : 0.1 * ramp(perHundred(distinct), 0.5, 2) };
-  });
-  return { traits, moods };
+  return {
+    traits,
+    topics: themesOf(findTopics(readable), 0.8),
+    moods: themesOf(findMoods(readable), 0.12),
+  };
 }

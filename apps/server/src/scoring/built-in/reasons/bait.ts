@@ -1,21 +1,23 @@
 import type { Cause, Hook, Judgement } from '../causes';
-import { NOT_JUDGED, sentence, withEvidence } from './phrasing';
+import { oneLine, withEvidence } from './phrasing';
 
-const LIVELY_FROM = 16;
+const PLAIN_UP_TO = 15;
 const BAIT_FROM = 36;
+/** A hook that accounts for less of Bait than this is not the main reason for it. */
+const MAIN_SHARE = 0.2;
 const MOST_PHRASES = 6;
 
 const CLAIMS: Record<Hook, string> = {
   withholds: 'holds back the point',
   oversells: 'oversells',
   provokes: 'stirs up outrage',
-  urges: 'presses you to act',
+  urges: 'plays on urgency',
   flatters: 'makes it about you',
-  list: 'dangles a numbered list',
+  list: 'teases with a numbered list',
   question: 'leaves a question hanging',
   shouts: 'shouts in capitals',
-  punctuation: 'uses loud punctuation',
-  emoji: 'grabs the eye with emoji',
+  punctuation: 'shouts with exclamation marks',
+  emoji: 'hypes with emoji',
 };
 
 function hooksOf({ causes }: Judgement): Cause<Hook>[] {
@@ -26,41 +28,38 @@ function luringWords({ causes }: Judgement): string[] {
   return causes.bait.find(({ kind, points }) => kind === 'wording' && points > 0)?.quotes ?? [];
 }
 
-const hasWords = (text: string) => /\p{L}/u.test(text);
+const wordsOf = ({ quotes }: Cause<Hook>) => quotes.filter((text) => /\p{L}/u.test(text));
 
-function claim({ kind, quotes }: Cause<Hook>, mostQuotes: number): string {
-  if (kind === 'withholds' && !quotes.some(hasWords)) return 'trails off before the point';
-  const shown = kind === 'emoji' ? quotes : quotes.filter(hasWords);
-  return withEvidence(CLAIMS[kind], shown, mostQuotes);
+function claimOf(hook: Cause<Hook>): string {
+  const trailsOff = hook.kind === 'withholds' && wordsOf(hook).length === 0;
+  return trailsOff ? 'trails off before the point' : CLAIMS[hook.kind];
 }
 
-function lightTouch({ kind, quotes }: Cause<Hook>, mostQuotes: number): string {
-  if (kind === 'question') return 'asks a question, without much hype';
-  if (kind === 'emoji') return 'mostly plain, apart from emoji';
-  if (kind === 'shouts') return withEvidence('mostly plain, apart from capitals', quotes, 1);
-  if (!quotes.some(hasWords)) return 'mostly plain, apart from its punctuation';
-  return withEvidence('mostly plain, with a light hook', quotes.filter(hasWords), mostQuotes);
+function lightTouch(hook: Cause<Hook>): string[] {
+  if (hook.kind === 'question') return ['asks a question, without much hype'];
+  if (hook.kind === 'emoji') return ['mostly plain, apart from emoji'];
+  if (hook.kind === 'shouts') return ['mostly plain, apart from capitals'];
+  if (wordsOf(hook).length === 0) return ['mostly plain, apart from its punctuation'];
+  return withEvidence('only a light hook', wordsOf(hook));
 }
 
-function describe(judgement: Judgement, mostQuotes: number): string {
+function drafts(judgement: Judgement): string[] {
   const { bait, wordingJudged } = judgement;
-  const hooks = hooksOf(judgement).slice(0, 2);
-  const [strongest] = hooks;
-  if (strongest && bait < BAIT_FROM) return lightTouch(strongest, mostQuotes);
-  if (strongest) return hooks.map((hook) => claim(hook, mostQuotes)).join(' and ');
-  if (!wordingJudged) return 'no shouting, loud punctuation or emoji';
-  if (bait < LIVELY_FROM) return 'says plainly what it is, with no hype or teasing';
-  if (bait < BAIT_FROM) return 'worded to catch your interest, but with no hype words or shouting';
-  return withEvidence(
-    'worded like titles that fish for clicks',
-    luringWords(judgement),
-    mostQuotes,
-  );
+  const [hook] = hooksOf(judgement);
+  if (hook && bait < BAIT_FROM) return lightTouch(hook);
+  if (hook) {
+    const isMain = !wordingJudged || hook.points >= MAIN_SHARE * bait;
+    const claim = isMain ? claimOf(hook) : `worded to pull, and ${claimOf(hook)}`;
+    return withEvidence(claim, wordsOf(hook));
+  }
+  if (!wordingJudged) return ['no shouting or emoji'];
+  if (bait <= PLAIN_UP_TO) return ['says plainly what it is'];
+  if (bait < BAIT_FROM) return ['little pull, with no hype words or shouting'];
+  return withEvidence('worded to pull you in', luringWords(judgement));
 }
 
 export function baitReason(judgement: Judgement): string {
-  const caveat = judgement.wordingJudged ? '' : `. ${NOT_JUDGED}`;
-  return sentence((mostQuotes) => describe(judgement, mostQuotes) + caveat);
+  return oneLine(drafts(judgement), judgement);
 }
 
 export function baitPhrasesOf(judgement: Judgement): string[] {

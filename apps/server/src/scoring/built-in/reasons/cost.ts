@@ -2,24 +2,24 @@ import type { SourceType } from '@forelook/contract';
 import type { Preview } from '../../../preview/preview';
 import type { Cause, Distraction, Judgement, Mood } from '../causes';
 import { isWatched, minutesOf } from '../length';
-import { combine } from '../shares';
-import { NOT_JUDGED, sentence, withEvidence } from './phrasing';
+import { oneLine, withEvidence } from './phrasing';
 
 const CALM_UP_TO = 20;
-const NOTABLE_POINTS = 3;
-/** Cost beyond the named causes that is too much to call the item calm. */
-const UNNAMED_POINTS = 12;
+const LOW_UP_TO = 35;
+const NOTABLE_POINTS = 4;
+/** Of the Cost that time does not account for: little enough to call calm, and enough to warn of. */
+const UNEXPLAINED = { calm: 13, heavy: 22 };
 
 const STRAINS: Record<Mood | Distraction, string> = {
-  anger: 'heated in tone',
-  distress: 'on a grim subject',
-  fear: 'on a worrying subject',
-  envy: 'apt to stir envy',
-  feed: 'in a feed built to keep you scrolling',
-  endless_feed: 'followed by an endless feed',
-  autoplay: 'with media that plays by itself',
-  ads: 'on a page heavy with ads',
-  slideshow: 'spread over a slideshow',
+  anger: ', heated in tone',
+  distress: ' on a grim subject',
+  fear: ' on a worrying subject',
+  envy: ' that may stir envy',
+  feed: ' that leads into an endless feed',
+  endless_feed: ' that ends in an endless feed',
+  autoplay: ' with autoplaying media',
+  ads: ' on a page heavy with ads',
+  slideshow: ' spread over a slideshow',
 };
 
 const BRIEF_FORMATS: Partial<Record<SourceType, string>> = {
@@ -31,46 +31,42 @@ const BRIEF_FORMATS: Partial<Record<SourceType, string>> = {
 /** By the points that time was assumed to cost. */
 const GUESSES: [from: number, guess: string][] = [
   [28, 'probably a long'],
-  [15, 'probably a medium'],
-  [0, 'probably a short'],
+  [15, 'probably a mid-length'],
+  [0, 'probably a brief'],
 ];
 
 function spanOf(minutes: number): string {
-  const [count, unit] = minutes < 120 ? [minutes, 'minute'] : [Math.round(minutes / 60), 'hour'];
+  const [count, unit] = minutes < 180 ? [minutes, 'minute'] : [Math.round(minutes / 60), 'hour'];
   return `${/^(8|1[18]$)/.test(String(count)) ? 'an' : 'a'} ${count}-${unit}`;
 }
 
-function lengthOf(preview: Preview, { causes }: Judgement): string {
-  if (preview.live) return 'a live stream with no set end';
+function lengthOf(preview: Preview, timePoints: number): string {
+  if (preview.live) return 'an open-ended live stream';
   const minutes = minutesOf(preview);
   const brief = BRIEF_FORMATS[preview.sourceType];
   if (brief && (minutes ?? 1) === 1) return brief;
-  const noun = isWatched(preview) || (preview.durationSeconds && !preview.words) ? 'video' : 'read';
-  if (minutes) return `${spanOf(minutes)} ${noun}`;
-  const points = causes.cost.find(({ kind }) => kind === 'time')?.points ?? 0;
-  return `${GUESSES.find(([from]) => points >= from)?.[1]} ${noun}`;
+  const isPlayed = minutes !== null && minutes === minutesOf({ ...preview, words: 0 });
+  const noun = isWatched(preview) ? 'video' : isPlayed ? 'recording' : 'read';
+  return `${minutes ? spanOf(minutes) : GUESSES.find(([from]) => timePoints >= from)?.[1]} ${noun}`;
 }
 
-function toneOf({ cost, causes }: Judgement): string {
-  const named = 100 * combine(causes.cost.map(({ points }) => Math.max(0, points) / 100));
-  return cost > CALM_UP_TO && cost - named >= UNNAMED_POINTS
-    ? 'of a kind that tends to weigh on mood or focus'
-    : 'calm in tone';
+function drafts(preview: Preview, { cost, causes, wordingJudged }: Judgement): string[] {
+  const timePoints = causes.cost.find(({ kind }) => kind === 'time')?.points ?? 0;
+  const length = lengthOf(preview, timePoints);
+  const strain = causes.cost.find(
+    (cause): cause is Cause<Mood | Distraction> =>
+      cause.kind !== 'time' && cause.points >= NOTABLE_POINTS,
+  );
+  if (strain && cost > CALM_UP_TO)
+    return withEvidence(length + STRAINS[strain.kind], strain.quotes);
+  if (strain || !wordingJudged) return [length];
+
+  const unexplained = (100 * (cost - timePoints)) / (100 - timePoints);
+  if (unexplained <= UNEXPLAINED.calm) return [`${length}, calm in tone`];
+  const isHeavy = cost > LOW_UP_TO && unexplained >= UNEXPLAINED.heavy;
+  return [isHeavy ? `${length} that may weigh on mood or focus` : length];
 }
 
 export function costReason(preview: Preview, judgement: Judgement): string {
-  const { cost, causes, wordingJudged } = judgement;
-  const strains = causes.cost
-    .filter((cause): cause is Cause<Mood | Distraction> => cause.kind !== 'time')
-    .filter(({ points }) => cost > CALM_UP_TO && points >= NOTABLE_POINTS)
-    .filter(({ kind }, at, all) => all.findIndex((other) => other.kind === kind) === at)
-    .slice(0, 2);
-  return sentence((mostQuotes) => {
-    const length = lengthOf(preview, judgement);
-    const named = strains
-      .map(({ kind, quotes }) => withEvidence(STRAINS[kind], quotes, mostQuotes))
-      .join(' and ');
-    if (!wordingJudged) return `${length}${named && `, ${named}`}. ${NOT_JUDGED}`;
-    return `${length}, ${named || toneOf(judgement)}`;
-  });
+  return oneLine(drafts(preview, judgement), judgement);
 }

@@ -1,32 +1,31 @@
 import { MAX_REASON_LENGTH, truncate } from '@forelook/contract';
+import type { Judgement } from '../causes';
 
+/** About what fits on a line of a phone. */
+const LINE_LENGTH = 64;
 const LONGEST_QUOTE = 40;
 
-export const NOT_JUDGED = 'The wording was not judged';
-
 /** Up to `most` whole quotes, in quotation marks. Long ones are left out, never cut. */
-export function quoted(quotes: string[], most = 2): string {
+export function quoted(quotes: string[], most: number): string {
   const tidy = quotes
     .map((text) => text.replace(/\s+/g, ' '))
     .filter((text) => text.length <= LONGEST_QUOTE);
-  const lower = tidy.map((text) => text.toLowerCase());
+  const stems = tidy.map((text) => text.toLowerCase().replace(/s$/, ''));
   return tidy
-    .filter((text, at) => lower.indexOf(text.toLowerCase()) === at)
+    .filter((_, at) => stems.indexOf(stems[at]!) === at)
     .slice(0, most)
     .map((text) => `“${text}”`)
     .join(', ');
 }
 
-export function withEvidence(claim: string, quotes: string[], most?: number): string {
-  const evidence = quoted(quotes, most);
-  return evidence ? `${claim} (${evidence})` : claim;
+/** The claim with two quotes, then with one. */
+export function withEvidence(claim: string, quotes: string[]): string[] {
+  return [2, 1].map((most) => [claim, quoted(quotes, most)].filter(Boolean).join(': '));
 }
 
-/** Words the reason with two quotes a claim, then one, then none, until it fits. */
-export function sentence(word: (mostQuotes: number) => string): string {
-  const drafts = [2, 1, 0].map(word).map((text) => `${text[0]?.toUpperCase()}${text.slice(1)}.`);
-  return (
-    drafts.find((draft) => draft.length <= MAX_REASON_LENGTH) ??
-    truncate(drafts.at(-1)!, MAX_REASON_LENGTH)
-  );
+/** The first draft that fits on a line, or else the last. */
+export function oneLine(drafts: string[], { wordingJudged }: Judgement): string {
+  const lines = drafts.map((draft) => (wordingJudged ? draft : `${draft}; wording not judged`));
+  const text = lines.find((line) => line.length <= LINE_LENGTH) ?? lines.at(-1) ?? '';
+  return truncate(text.charAt(0).toUpperCase() + text.slice(1), MAX_REASON_LENGTH);
 }

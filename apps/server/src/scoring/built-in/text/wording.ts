@@ -28,13 +28,16 @@ export interface Wording {
 }
 
 export const TOPICS = [...LASTING_TOPICS, ...EVERYDAY_TOPICS, ...PASSING_TOPICS];
-const findTopics = createPhraseFinder(TOPICS);
+export const findTopics = createPhraseFinder(TOPICS);
 export const findMoods = createPhraseFinder(MOODS);
 
 /** As much of a description as the training rows hold. */
 const DESCRIPTION_LENGTH = 160;
 /** A title with fewer words is too short to tell its language alone. */
-const TELLING_WORDS = 8;
+const TELLING_WORDS = 12;
+
+/** A text this long with an ellipsis was most likely cut to fit, and is not teasing. */
+const CUT_FROM_WORDS = 20;
 
 function passage(source: string, tokens: Token[]): Passage {
   return { source, tokens, topics: findTopics(tokens), moods: findMoods(tokens) };
@@ -65,16 +68,19 @@ export function readWording(preview: Preview, vocabulary: Vocabulary): Wording {
   const lures = [...findPhraseHooks(tokens), ...findSymbolHooks(tokens)];
   const taken = new Set(lures.flatMap((hook) => hook.tokens));
   const plain = trimMarks(tokens.filter((token) => !taken.has(token)));
+  const words = plain.filter(isWord);
+  const meant = lures.filter(
+    (hook) => words.length < CUT_FROM_WORDS || hook.tokens[0]?.key !== '…',
+  );
   const summary = (preview.description?.trim() || preview.text) ?? '';
   const opening = openingOf(summary);
 
   const wording = {
     title: passage(preview.title, plain),
     description: passage(summary, opening),
-    hooks: [...lures, ...findShouts(tokens, vocabulary), ...findList(plain)],
+    hooks: [...meant, ...findShouts(tokens, vocabulary), ...findList(plain)],
     unlearned: false,
   };
-  const words = plain.filter(isWord);
   const sample = words.length >= TELLING_WORDS ? words : [...words, ...opening.filter(isWord)];
   return isUnlearnedLanguage(sample, vocabulary) ? withoutWords(wording) : wording;
 }
