@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 import type { Settings } from '../config/settings';
 
 /** The operator's details as HTML, already escaped. */
-export interface Operator {
+interface Operator {
   name: string;
   mailLink: string;
 }

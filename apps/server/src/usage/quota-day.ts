@@ -2,9 +2,9 @@ import { DAY_MS } from '@forelook/contract';
 import { tzOffset } from '@date-fns/tz';
 import type { ProfileRow } from '../database/schema/profiles';
 
-export type Zones = Pick<ProfileRow, 'timezone' | 'nextTimezone' | 'nextTimezoneFrom'>;
+type Zones = Pick<ProfileRow, 'timezone' | 'nextTimezone' | 'nextTimezoneFrom'>;
 
-export interface QuotaDay {
+interface QuotaDay {
   /** The date that checks are charged to, as YYYY-MM-DD. */
   date: string;
   timezone: string;
