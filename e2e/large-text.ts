@@ -7,7 +7,7 @@ export function enlargeText(scale) {
 
   function capOf(element) {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
+    for (fiber = fiber.return; typeof fiber.type !== 'string'; fiber = fiber.return) {
       const cap = fiber.memoizedProps?.maxFontSizeMultiplier;
       if (cap) return cap;
     }
@@ -15,7 +15,7 @@ export function enlargeText(scale) {
   }
 
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll('[dir=auto], span[class*=text-xs]')) {
+    for (const element of document.querySelectorAll('[dir=auto]')) {
       if (done.has(element)) continue;
       done.add(element);
       const factor = Math.min(scale, capOf(element));

@@ -77,3 +77,12 @@ export function drawScreenshot() {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1000"><rect width="900" height="1000" fill="#eef4e6"/>${text.join('')}</svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
+
+/** Renames the oldest undecided check, which lies beyond the phone's cache, to "Needle". */
+export function plantNeedle(sql, account) {
+  return sql(
+    `update checks set title = 'Needle', search_title = 'needle' where user_id = $1
+     and created_at = (select min(created_at) from checks where user_id = $1 and decision = 'none')`,
+    [account.id],
+  );
+}

@@ -29,22 +29,14 @@ export function CheckRow({ check, footer, ...press }: Props) {
     formatAge(check.createdAt),
   );
   const decided = check.decision !== 'none';
-  const spoken = [
-    check.title,
-    origin,
-    verdict,
-    length,
+  const spokenScore = joinFacts(
     t('score.outOf', { score: check.score }),
     decided && t(`decision.${check.decision}`),
-  ];
+  );
 
   return (
     <Card className="gap-0 p-0">
-      <Pressable
-        aria-label={spoken.filter(Boolean).join('. ')}
-        className="flex-row items-center gap-3 p-3"
-        {...press}
-      >
+      <Pressable className="flex-row items-center gap-3 p-3" {...press}>
         <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-xl bg-card">
           <Icon name={source.icon} size={24} color={source.color} />
           <Thumbnail check={check} />
@@ -56,17 +48,19 @@ export function CheckRow({ check, footer, ...press }: Props) {
           <Text variant="caption" scale="control" numberOfLines={1}>
             {origin}
           </Text>
-          <View className="flex-row items-center gap-1">
+          <View className="flex-row flex-wrap items-center gap-x-1">
             <Icon name={icon} size={13} color={color} />
-            <Text variant="caption" scale="control" numberOfLines={1} className="flex-1">
-              <Text variant="caption" scale="control" className="font-semibold" style={tint}>
-                {verdict}
-              </Text>
-              {length !== null && ` · ${length}`}
+            <Text variant="caption" scale="control" className="pr-1 font-semibold" style={tint}>
+              {verdict}
             </Text>
+            {length !== null && (
+              <Text variant="caption" scale="control">
+                {length}
+              </Text>
+            )}
           </View>
         </View>
-        <View className="min-w-8 items-center gap-1">
+        <View role="img" aria-label={spokenScore} className="min-w-8 items-center gap-1">
           <Text variant="title" scale="figure" style={tint}>
             {check.score}
           </Text>

@@ -38,7 +38,7 @@ export function ResultActions({ check }: { check: ScoredCheck }) {
           text={t('result.goalAtRisk', { count: goal.target })}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         {ACTIONS.filter(({ name }) => name !== 'open' || check.url !== null).map(
           ({ name, decision, suggestedBy }) => (
             <Button
@@ -47,7 +47,7 @@ export function ResultActions({ check }: { check: ScoredCheck }) {
               label={t(`result.${name}`)}
               icon={width / fontScale >= ROOM_FOR_ICONS ? decisionLook[decision].icon : undefined}
               variant={check.verdict === suggestedBy ? 'primary' : 'secondary'}
-              className="grow px-2.5"
+              className={`grow px-2.5 ${name === 'save' ? 'shrink' : ''}`}
               onPress={() => (decision === 'opened' ? open(check) : decide(check, decision))}
             />
           ),

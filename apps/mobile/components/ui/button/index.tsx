@@ -15,7 +15,7 @@ const LABEL_COLORS = {
 } as const satisfies Record<string, ColorName>;
 
 const buttonStyle = tva({
-  base: 'flex-row items-center justify-center gap-1.5 rounded-full border border-transparent',
+  base: 'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border border-transparent',
   variants: {
     variant: {
       primary: 'bg-accent',

@@ -43,6 +43,7 @@ export function Column({ children, className = '' }: Props) {
 export function Body({ children, className = '' }: Props) {
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={96}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable as Scrim, ScrollView, View } from 'react-native';
+import { Keyboard, Pressable as Scrim, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -29,6 +29,13 @@ export function Sheet({ title, onClose, children, footer, testID }: Props) {
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
   useEffect(() => drop.set(withSpring(0, SPRING)), [drop]);
+
+  // Sheets end with their text field, which the keyboard would otherwise push out of view.
+  const content = useRef<ScrollView>(null);
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () => content.current?.scrollToEnd());
+    return () => listener.remove();
+  }, []);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -72,7 +79,7 @@ export function Sheet({ title, onClose, children, footer, testID }: Props) {
                 </View>
               </View>
             </GestureDetector>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <ScrollView ref={content} tabIndex={0} keyboardShouldPersistTaps="handled">
               <Column className="gap-4 pb-2">{children}</Column>
             </ScrollView>
             <Footer>{footer}</Footer>

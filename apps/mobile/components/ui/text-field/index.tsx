@@ -16,7 +16,7 @@ const frameStyle = tva({
 });
 
 const inputStyle = tva({
-  base: 'min-h-[52px] min-w-0 flex-1 py-3 pr-3 text-[16px] text-ink outline-none',
+  base: 'min-h-[52px] min-w-0 flex-1 py-3 pr-3 text-[16px] text-ink web:outline-none',
 });
 
 interface Props extends TextInputProps {
