@@ -1,17 +1,4 @@
-import {
-  box,
-  disc,
-  line,
-  oval,
-  rays,
-  ring,
-  shape,
-  sky,
-  stars,
-  times,
-  turned,
-  waves,
-} from './shapes';
+import { box, disc, line, oval, rays, shape, sky, stars, times, turned, waves } from './shapes';
 
 const wheat = (x: number, lean: number) =>
   turned(
