@@ -68,6 +68,7 @@ export const test = base.extend({
       await page.evaluate((entries) => void Object.assign(localStorage, entries), {
         'forelook-dev:token': token,
         'forelook/device/owner': JSON.stringify({ version: 1, data: owner }),
+        'forelook/device/onboarding': JSON.stringify({ version: 1, data: { done: true } }),
       });
       await page.goto(path);
     }),
