@@ -75,6 +75,8 @@ export function createCache({ shelf }: UserBase, queue: Queue) {
 
   return {
     store,
+    /** The disk held checks, so there is something to show while the rest is fetched. */
+    restored: stored.checks.length > 0,
     /** Takes in checks that are new to the phone. Syncing keeps the others up to date. */
     add(checks: ScoredCheck[]) {
       const { rows } = store.getState();

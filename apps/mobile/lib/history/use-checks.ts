@@ -10,7 +10,7 @@ export function useChecks() {
   const filled = useStore(cache.store, (state) => state.filled);
   const failed = useStore(sync.store, (state) => state.failed);
   const stale = !useOnline() || failed;
-  return { checks, stale, loading: !filled && !stale, failed: !filled && stale };
+  return { checks, stale, loading: !filled && !stale && !cache.restored, failed: !filled && stale };
 }
 
 /** For figures that sum up a range, which another phone may have added to. */
