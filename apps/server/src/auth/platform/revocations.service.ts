@@ -1,6 +1,6 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { eq, lte } from 'drizzle-orm';
 import { Clock, daysBefore } from '../../clock';
 import { Database } from '../../database/database';
