@@ -72,7 +72,7 @@ describe('an image that cannot be judged', () => {
   });
 
   it('names too many pixels, and damage', async () => {
-    await expect(assess(blank(6000, 5000).toBuffer())).rejects.toThrow(/over 25 megapixels/);
+    await expect(assess(blank(4000, 3500).toBuffer())).rejects.toThrow(/13 megapixels/);
     await expect(assess((await sample('meme')).subarray(0, 200))).rejects.toThrow(/damaged/);
   });
 });

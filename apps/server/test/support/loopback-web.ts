@@ -4,11 +4,10 @@ import { connect, type AddressInfo } from 'node:net';
 import type { Network } from '../../src/preview/net/network';
 
 /** What every name resolves to. It passes the guard, and nothing ever connects to it. */
-export const PUBLIC_ADDRESS = '93.184.215.14';
+const PUBLIC_ADDRESS = '93.184.215.14';
 
 /** HTML, or a handler for anything else. */
 export type LoopbackPage = string | RequestListener;
-export type LoopbackWeb = Awaited<ReturnType<typeof startLoopbackWeb>>;
 
 /**
  * A web of our own for `createFetcher(web.network)`. Every http and https address leads to one

@@ -14,6 +14,7 @@ const TIME_LIMITS = {
   bodyMs: 5000,
 };
 const MAX_REDIRECTS = 10;
+const MAX_COOKIES_A_HOP = 50;
 const MAX_HEADER_BYTES = 64 * 1024;
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 const OWN_HEADERS = {
@@ -31,7 +32,7 @@ export function createFetcher(network: Network, { answerMs, bodyMs } = TIME_LIMI
       const cookie = jar.getCookieStringSync(url.href);
       const headers = { ...OWN_HEADERS, accept, ...(cookie && { cookie }) };
       const response = await fetch(url, { dispatcher: agent, redirect: 'manual', headers, signal });
-      for (const line of response.headers.getSetCookie()) {
+      for (const line of response.headers.getSetCookie().slice(0, MAX_COOKIES_A_HOP)) {
         jar.setCookieSync(line, url.href, { ignoreError: true });
       }
 

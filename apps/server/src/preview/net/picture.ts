@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
-export const MAX_PICTURE_PIXELS = 25_000_000;
+/** A JPEG can be shrunk as it is decoded, so it takes less memory a pixel than the others. */
+export const MAX_MEGAPIXELS = { jpeg: 25, other: 13 };
 
 const SIGNATURES = [
   ['jpeg', /^\xff\xd8\xff/],
@@ -11,7 +12,7 @@ const SIGNATURES = [
   ['avif', /^\0{3}.ftyp(?:.{4})*avi[fs]/s],
 ] as const;
 
-export type PictureFormat = (typeof SIGNATURES)[number][0];
+type PictureFormat = (typeof SIGNATURES)[number][0];
 
 /** Goes by the first bytes, whatever a header or a file name claims. */
 export function pictureFormatOf(bytes: Buffer): PictureFormat | undefined {
@@ -33,10 +34,12 @@ export async function withPicture<T>(
   signal: AbortSignal,
   work: (picture: Sharp) => Promise<T>,
 ): Promise<T> {
-  if (!pictureFormatOf(bytes)) throw new Error('Not a picture in a known format');
+  const format = pictureFormatOf(bytes);
+  if (!format) throw new Error('Not a picture in a known format');
+  const limitInputPixels = MAX_MEGAPIXELS[format === 'jpeg' ? format : 'other'] * 1e6;
   return inTurn(() => {
     signal.throwIfAborted();
-    const options = { limitInputPixels: MAX_PICTURE_PIXELS, autoOrient: true };
-    return work(sharp(bytes, { ...options, failOn: 'error' }).timeout({ seconds: 5 }));
+    const picture = sharp(bytes, { limitInputPixels, autoOrient: true, failOn: 'error' });
+    return work(picture.timeout({ seconds: 5 }));
   });
 }

@@ -1,6 +1,6 @@
 import { CheckFailure, IMAGE_LONG_EDGE } from '@forelook/contract';
 import sharp, { type Sharp } from 'sharp';
-import { MAX_PICTURE_PIXELS, withPicture } from '../../preview/net/picture';
+import { MAX_MEGAPIXELS, withPicture } from '../../preview/net/picture';
 
 /** Red, green and blue, a byte each, row by row. */
 export interface Pixels {
@@ -16,7 +16,7 @@ const MAX_EDGE = 8000;
 const BACKDROP = '#a0a0a0';
 
 const DAMAGED = "That image is damaged, or in a format that Forelook can't read.";
-const TOO_MANY_PIXELS = `That image is over ${MAX_PICTURE_PIXELS / 1e6} megapixels, too large to check.`;
+const TOO_MANY_PIXELS = `That image is too large to check. The limit is ${MAX_MEGAPIXELS.other} megapixels, or ${MAX_MEGAPIXELS.jpeg} for a JPEG.`;
 
 export async function decode(image: Buffer, signal: AbortSignal): Promise<Pixels> {
   try {

@@ -8,14 +8,14 @@ import tesseract, { type Worker } from 'tesseract.js';
 const POOL_LIMITS = {
   /** Each is a thread that holds about 100 MB. */
   workers: 2,
-  /** About as many as the workers get through within a check's deadline. */
-  waiting: 20,
+  /** As many as the workers get through within a check's deadline on a busy machine. */
+  waiting: 12,
   idleMs: 60_000,
 };
 
 const BUSY = 'Too many images are being checked right now. Try again in a moment.';
 
-export interface OcrPool {
+interface OcrPool {
   /** Lends a worker to `job`. If the signal aborts, the worker is stopped wherever it is. */
   run<T>(signal: AbortSignal, job: (worker: Worker, end: AbortSignal) => Promise<T>): Promise<T>;
   close(): Promise<void>;

@@ -9,7 +9,7 @@ export interface Sheet {
   height: number;
 }
 
-export interface Sheets {
+interface Sheets {
   pictorial: boolean;
   /** Text of ordinary size, in any colour on any calm ground. */
   print: Sheet;

@@ -39,7 +39,7 @@ it.each([
   ['TIFF', () => picture(64, 64).tiff().toBuffer()],
   ['a damaged file', () => small.subarray(0, 40)],
   ['too many bytes', () => Buffer.concat([small, Buffer.alloc(9 * 1024 * 1024)])],
-  ['too many pixels', () => picture(6000, 5000).png().toBuffer()],
+  ['too many pixels', () => picture(6000, 5000).jpeg().toBuffer()],
 ])('makes none from %s', async (_kind, bytes) => {
   expect(await thumbnailOf(await bytes())).toBeNull();
 });
