@@ -10,10 +10,13 @@ const BARE_LINK_REACH = 5000;
 const INVISIBLE = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Latin text as East Asian keyboards type it. */
 const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ][！-～]+/g;
+/** The backslash that Markdown and JSON put before a link's own punctuation. */
+const ESCAPE = /\\(?=[_/()])/g;
 const WEB_SCHEME = /https?:[/\\]{1,3}(?![/\\]|https?:\/\/)/i;
 const OPAQUE_SCHEME = /^(?:javascript|data|blob|file|mailto|tel|sms|intent|magnet|view-source):\S/;
 const OTHER_SCHEME = /[a-z]:\/\/|^[a-z][a-z\d+.-]*:\S+$|^https?(?::|\/\/)/i;
 const LOCAL_START = /^(?:localhost(?:[:/]|$)|\[[\da-f]*:[\da-f:.]+\]|[a-z][\w-]*:\d{2,5}(?:\/|$))/i;
+const PASTED_TWICE = /^(.+)\1$/;
 const FILE_NAME = /\.(?:md|py|sh|rs|zip|mov|java)$/;
 /** What prose, Markdown or a row of emoji leaves stuck to the end of a link. */
 const TRAILING = /(?:[.,;:!?*`\u200c\u2190-\u2bff\u{1f000}-\u{1faff}]|\u200d|\ufe0f){1,100}$/u;
@@ -40,9 +43,12 @@ const linkify = new LinkifyIt({
 
 /** The link that follows a scheme, up to where the words around it resume. */
 function linkAt(scheme: string, rest: string): string {
-  const text = `${scheme}://${rest.slice(0, 2 * MAX_URL_LENGTH)}`;
+  const text = `${scheme}://${rest.slice(0, 2 * MAX_URL_LENGTH).replace(/\\(?=\w)/g, '/')}`;
   const matched = linkify.matchAtStart(text)?.raw ?? '';
-  return matched.replace(/[,;|]https?:\/\/.*/i, '').replace(TRAILING, '');
+  return matched
+    .replace(PASTED_TWICE, '$1')
+    .replace(/[,;|]https?:\/\/.*/i, '')
+    .replace(TRAILING, '');
 }
 
 function linkWithScheme(text: string, scheme: RegExpExecArray): string {
@@ -71,9 +77,16 @@ function isLikelyALink(link: string): boolean {
 function linksWithoutScheme(text: string, before = text.length): string[] {
   if (before === 0) return [];
   // The library sees no name that a port follows, so the search takes the port for a path.
-  const searched = text.slice(0, BARE_LINK_REACH).replace(/:(?=\d{2})/g, '/');
+  // Nor does it see one that follows a colon, as in `Source:www.example.com`.
+  const searched = text
+    .slice(0, BARE_LINK_REACH)
+    .replace(/:(?=\d{2})/g, '/')
+    .replace(/:(?=www\.)/gi, ' ');
   return (linkify.match(searched) ?? [])
-    .filter(({ index, schema }) => index < before && (schema === '' || schema === '//'))
+    .filter(
+      ({ index, schema }) =>
+        index < before && text[index - 1] !== '%' && (schema === '' || schema === '//'),
+    )
     .map(({ index, schema }) => linkAt('https', text.slice(index + schema.length)));
 }
 
@@ -86,6 +99,7 @@ export function findLink(input: string): FoundLink {
     .replace(INVISIBLE, '')
     .replace(FULL_WIDTH, (typed) => (typed.includes('．') ? typed.normalize('NFKC') : typed))
     .replace(/&amp;/g, '&')
+    .replace(ESCAPE, '')
     .trim();
   if (OPAQUE_SCHEME.test(text)) return { error: 'invalid_url' };
   if (LOCAL_START.test(text)) return { link: linkAt('https', text) };

@@ -20,7 +20,7 @@ const PLATFORMS: Platform[] = [
     name: 'YouTube',
     sourceType: 'video',
     hosts: ['youtube.com', 'youtu.be', 'youtube-nocookie.com'],
-    item: /(?:^youtu\.be\/|\/(?:shorts|embed|live|v)\/|[?&]v=)(?!videoseries|live_stream)([\w-]+)/,
+    item: /(?:^youtu\.be\/|\/(?:shorts|embed|live|v|watch)\/|^[^/]+\/(?:watch\w*\/?)?\?(?:.*?&)??v=)(?!videoseries|live_stream)([\w-]+)/,
     shareParams: ['si', 'feature', 'pp', 'app', 'ab_channel'],
     oEmbed: 'https://www.youtube.com/oembed',
   },
@@ -149,9 +149,15 @@ export function platformOf(url: URL): Platform | undefined {
   return PLATFORMS.find(({ hosts }) => hosts.some((host) => dotted.endsWith(`.${host}`)));
 }
 
+/** A login page or a click counter carries an item's address in its query, but is not that item. */
+const CARRIED_ADDRESS = /=(?:https?(?::|%3A)|\/|%2F)[^&]*/gi;
+
+export const carriesAddress = (url: URL): boolean => url.search.search(CARRIED_ADDRESS) >= 0;
+
 /** The platform's id of the video or post. Channels, profiles and searches have none. */
 export function itemIdOf(url: URL): string | undefined {
-  const match = platformOf(url)?.item?.exec(hostOf(url) + url.pathname + url.search);
+  const query = url.search.replace(CARRIED_ADDRESS, '');
+  const match = platformOf(url)?.item?.exec(hostOf(url) + url.pathname + query);
   return match?.slice(1).find(Boolean);
 }
 

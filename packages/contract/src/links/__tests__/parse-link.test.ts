@@ -37,6 +37,9 @@ describe('a typed or shared link', () => {
     'https://example.com/a,https://example.com/b',
     'https://https://example.com/a',
     'https:/example.com/a',
+    'https://example.com/ahttps://example.com/a',
+    'https:\\/\\/example.com\\/a',
+    'https:\\\\example.com\\a',
     '//example.com/a',
     'ｈｔｔｐｓ：／／ｅｘａｍｐｌｅ．ｃｏｍ／ａ',
     '\u202ahttps://exam\u00adple.com/a\u202c',
@@ -74,6 +77,9 @@ describe('a typed or shared link', () => {
     ['archive.org/web/https://example.com/', 'https://archive.org/web/https://example.com/'],
     ['https://example.com/?a=1&amp;b=2', 'https://example.com/?a=1&b=2'],
     ['example.com/Ko\u0308ln', 'https://example.com/K%C3%B6ln'],
+    ['https://example.com/a\\_b', 'https://example.com/a_b'],
+    ['Source:www.example.com/a', 'https://www.example.com/a'],
+    ['about:reader?url=https%3A%2F%2Fexample.com', 'invalid_url'],
     ['', 'no_link'],
     ['hello', 'no_link'],
     ['4.50', 'no_link'],
@@ -107,6 +113,15 @@ describe('a typed or shared link', () => {
     const flood = unit.repeat(1_000_000 / unit.length);
     expect(parseLink(flood)).toHaveProperty('ok');
     expect(parseLink(`https://example.com/${flood}`)).toHaveProperty('ok');
+  });
+
+  it.each([
+    ['youtube.com/watch/tide0000001', true],
+    ['youtube.com/watch?next=%2Fa&v=tide0000001', true],
+    ['youtube.com/redirect?q=https%3A%2F%2Fexample.com&v=tide0000001', false],
+    ['youtube.com/signin?next=/shorts/tide0000001', false],
+  ])('takes %s for the video that it names: %s', (link, same) => {
+    expect(parseLink(link).key === parseLink('youtu.be/tide0000001').key).toBe(same);
   });
 
   it("calls a shop's shorts an article", () => {
