@@ -2,7 +2,7 @@ import { itemIdOf, platformOf, toWebUrl } from '@forelook/contract';
 import { readArticle } from './html/article';
 import { parsePage, type Page } from './html/page';
 import { refreshTarget } from './net/refresh';
-import { readPlatformPage } from './platforms/platform-page';
+import { readFederatedPost, readPlatformPage } from './platforms/platform-page';
 import type { Content } from './preview';
 import { failureAt, type Wall } from './walls/failures';
 import { causeOf, findWall } from './walls/find-wall';
@@ -16,9 +16,10 @@ const READABLE_WORDS = 150;
 
 function contentOf(page: Page): Content | undefined {
   const platform = platformOf(page.url);
+  if (!platform) return readFederatedPost(page) ?? readArticle(page);
   const isWriting = page.linked.isWriting || page.tags.meta('og:type') === 'article';
   const isPlatformArticle = isWriting && !itemIdOf(page.url) && page.main.words >= READABLE_WORDS;
-  return platform && !isPlatformArticle ? readPlatformPage(page, platform) : readArticle(page);
+  return isPlatformArticle ? readArticle(page) : readPlatformPage(page, platform);
 }
 
 /** Real pages hold a refresh too, for browsers without scripts, and so do login walls. */

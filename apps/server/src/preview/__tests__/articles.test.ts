@@ -21,6 +21,18 @@ describe('the headline', () => {
     ['How tides work', meta({ 'og:title': 'Harbour Post' }), ''],
     ['Harbour Post', linkedData({ '@type': 'Article', headline: 'How <em>tides</em> work' }), ''],
     ['', '', '<svg><title>Logo</title></svg><h1>How\n tides<br>work</h1>'],
+    ['How tides work', meta({ 'og:title': '{{ page.title }}' }), ''],
+    ['undefined', '', '<h1>How tides work<a href="#top">¶</a></h1>'],
+    [
+      '',
+      '<script type="application/ld+json">//<![CDATA[\n{"@type":"Article","headline":"How tides work"}\n//]]></script>',
+      '',
+    ],
+    [
+      'How tides work - Harbour Post',
+      linkedData({ '@type': 'Article', headline: 'rise and fall of the sea' }),
+      '<h1>How tides work</h1>',
+    ],
     ['How&amp;nbsp;tides\u0000 \u202ework', '', ''],
   ])('is found under the title %j', async (title, head, body) => {
     expect((await previewOf(page(title, head, body + paragraphs(3)))).title).toBe('How tides work');
@@ -34,6 +46,11 @@ describe('the headline', () => {
     expect((await previewOf(page('', meta({ 'og:title': title }), paragraphs(9)))).title).toBe(
       title,
     );
+  });
+
+  it('is read past a self-closed script in XHTML', async () => {
+    const xhtml = `<?xml version="1.0"?><html><script src="a.js"/><title>How tides work</title>${paragraphs(3)}</html>`;
+    expect((await previewOf(file('application/xhtml+xml', xhtml))).title).toBe('How tides work');
   });
 
   it('is read from tags that lie 700 KB down', async () => {
@@ -201,4 +218,9 @@ describe('the details', () => {
       declaredTypes: ['HowTo'],
     });
   });
+});
+
+it("takes an episode's length from the time that it requires", async () => {
+  const episode = linkedData({ '@type': 'PodcastEpisode', timeRequired: 'PT45M' });
+  expect((await previewOf(page('Episode 4: how tides work', episode))).durationSeconds).toBe(2700);
 });

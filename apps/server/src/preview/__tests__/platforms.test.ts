@@ -46,6 +46,12 @@ describe('a video', () => {
     expect(await asked).toContain(encodeURIComponent(WATCH));
   });
 
+  it("has no description when its tags hold only the platform's slogan", async () => {
+    const slogan = meta({ description: 'Profitez des vidéos et de la musique que vous aimez.' });
+    const preview = await previewOf(player({ shortDescription: '' }) + slogan, WATCH);
+    expect(preview).toMatchObject({ title: 'Tides', description: undefined });
+  });
+
   it('has no length while it is live', async () => {
     const preview = await previewOf(player({ lengthSeconds: '0', isLive: true }), WATCH);
     expect(preview).toMatchObject({ live: true, durationSeconds: undefined });
@@ -142,7 +148,11 @@ describe('a post', () => {
     ['facebook.com/ann/photos/a.1/2/', 'Ann Reed', POST],
     ['facebook.com/reel/1', `1.2M views · 30K reactions | ${POST} | By Ann Reed | Facebook`, POST],
     ['threads.com/@ann/post/a', 'Ann Reed (@ann) on Threads', POST],
-    ['bsky.app/profile/ann.example/post/a', 'Ann Reed (@ann.example)', POST],
+    [
+      'bsky.app/profile/ann.example/post/a',
+      'Ann Reed (@ann.example)',
+      `${POST}\n\n[contains quote post or other embedded content]`,
+    ],
     [
       'linkedin.com/posts/ann_a-activity-1234567890-b',
       `${POST} | Ann Reed | 12 comments`,
@@ -171,6 +181,47 @@ describe('a post', () => {
   ])('may say %j', async (text) => {
     const answer = page('', meta({ 'og:title': 'Ann (@ann.example)', 'og:description': text }));
     expect((await previewOf(answer, 'https://bsky.app/profile/a/post/b')).title).toBe(text);
+  });
+
+  it('is shown by its text on a Mastodon host that is not listed', async () => {
+    const answer = page(
+      '',
+      meta({ 'og:title': 'Ann (@ann@birds.example)', 'og:description': POST }),
+    );
+    expect(await previewOf(answer, 'https://birds.example/@ann/1')).toMatchObject({
+      title: POST,
+      author: 'Ann',
+    });
+  });
+
+  it.each([
+    ['instagram.com/accounts/login/?next=/p/a/', 'Kirjaudu • Instagram', 'Tervetuloa takaisin.'],
+    [
+      'linkedin.com/authwall?sessionRedirect=%2Fposts%2Fa-activity-1234567890-b',
+      'Gå med',
+      'En miljard medlemmar',
+    ],
+    [
+      'linkedin.com/signup/cold-join?session_redirect=%2Furn%3Ali%3Aactivity%3A1234567890',
+      'Gå med',
+      'En miljard medlemmar',
+    ],
+    [
+      'linkedin.com/posts/a-activity-1234567890-b',
+      'LinkedIn Login, Sign in | LinkedIn',
+      'Keep in touch.',
+    ],
+    ['facebook.com/ann/posts/1', 'Bei Facebook anmelden', 'Melde dich an.'],
+    [
+      'bsky.app/profile/a/post/b',
+      'Ann (@ann.example)',
+      'This post requires authentication to view.',
+    ],
+  ])('has no preview behind the sign-in page at %s', async (address, title, description) => {
+    const answer = page('', meta({ 'og:title': title, 'og:description': description }));
+    await expect(previewOf(answer, `https://${address}`)).rejects.toMatchObject({
+      code: 'no_preview',
+    });
   });
 
   it('keeps the whole of a long text in the description', async () => {

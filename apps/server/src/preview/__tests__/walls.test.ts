@@ -21,6 +21,19 @@ describe('a wall that answers 200', () => {
       page('Sign in - Harbour Post', meta({ description: 'News of the coast.' }), paragraphs(2)),
     ],
     ['sign in', page('Kirjaudu sisään omalle tilillesi', '', '<input type="password">')],
+    [
+      'sign in',
+      page(
+        'Log in | Notely',
+        meta({ 'og:title': 'Your notes, everywhere', description: 'Write.' }),
+        '<input type="password">',
+      ),
+    ],
+    ['blocks automated', page('Вы не робот?', '', paragraphs(1))],
+    ['consent screen', page('Prima di continuare', '', paragraphs(5))],
+    ["doesn't exist", page('Strona nie została znaleziona', '', paragraphs(1))],
+    ['having trouble', page('Wartungsarbeiten', '', paragraphs(1))],
+    ['having trouble', page('Welcome to nginx!', '', paragraphs(2))],
     ['consent screen', page('Before you continue', '', paragraphs(12))],
     [
       'consent screen',

@@ -25,7 +25,7 @@ function headingsOf({ url, tags: { outline } }: Page): Heading[] {
   return boxes.slice(0, MAX_HEADINGS).map(({ tag, start, end }) => {
     const blocks = outline.blocks.slice(start, Math.min(end, start + MAX_PARTS));
     const link = blocks[0]?.links[0];
-    const text = cleanLine(blocks.map((block) => block.text).join(' '));
+    const text = cleanLine(blocks.map((block) => block.text).join(' ')).replace(/ ?¶$/, '');
     return { tag, text, linksHome: link !== undefined && isHome(link) };
   });
 }
@@ -119,19 +119,23 @@ export function findHeadline(page: Page): Headline {
   const isOwn = (text: string) =>
     text !== '' &&
     !names.includes(lettersOf(text)) &&
-    !/^(?:https?:\/\/\S+|untitled(?: document)?|home|undefined|null)$/i.test(text);
+    !/^(?:https?:\/\/\S+|untitled(?: document)?|home)$/i.test(text);
   const headings = allHeadings.filter(({ text }) => isOwn(text));
 
+  // Encyclopaedias declare a summary as their headline, so a title that heads the page beats it.
+  const topHeadings = headings.filter(({ tag }) => tag === 'h1');
+  const headsPage = (title: string) => partShownAsHeading(title, topHeadings) !== undefined;
+  const trustsLinked = linked.isWriting && (headsPage(linked.headline) || !headsPage(tags.title));
   const declared = [
     tags.meta('citation_title'),
     tags.meta('og:title'),
     tags.meta('twitter:title'),
-    linked.isWriting ? linked.headline : '',
+    trustsLinked ? linked.headline : '',
     tags.title,
   ];
   const title = declared.find(isOwn);
   if (!title) {
-    const heading = headings.find(({ tag }) => tag === 'h1');
+    const [heading] = topHeadings;
     return { text: heading?.text ?? declared.find(Boolean) ?? '', isSiteName: !heading };
   }
 

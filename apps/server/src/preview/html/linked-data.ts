@@ -22,6 +22,7 @@ export interface LinkedData {
 
 const WRITING = /Article$|Posting$|^(?:Recipe|Review|Report|HowTo)$/;
 const RECORDING = /^(?:VideoObject|AudioObject|PodcastEpisode)$/;
+const CDATA_MARK = /(?:\/[/*] ?)?(?:<!\[CDATA\[|\]\]>)(?: ?\*\/)?/g;
 const MAX_THINGS = 200;
 const MAX_TYPES = 20;
 
@@ -40,7 +41,7 @@ const typesOf = (thing: Thing) => stringsOf(thing['@type']).map(typeName);
 export function readLinkedData(page: ScannedPage): LinkedData {
   const things = page.linkedData
     .slice(0, MAX_THINGS)
-    .flatMap((source) => thingsOf(parseJson(source)))
+    .flatMap((source) => thingsOf(parseJson(source.replace(CDATA_MARK, ''))))
     .flatMap((thing) => [thing, ...thingsOf(thing['@graph']), ...thingsOf(thing.mainEntity)])
     .slice(0, MAX_THINGS);
   const firstOf = (kind: RegExp) =>
@@ -66,7 +67,7 @@ export function readLinkedData(page: ScannedPage): LinkedData {
     publisher: property(item.publisher ?? firstOf(/^WebSite$/), 'name'),
     image: property(valuesOf(item.image ?? item.thumbnailUrl)[0], 'url'),
     body: stringsOf(item.articleBody)[0] ?? '',
-    duration: textOf(recording?.duration),
+    duration: textOf(recording?.duration ?? recording?.timeRequired),
     live:
       thingsOf(recording?.publication).some((event) => event.isLiveBroadcast === true) &&
       !recording?.duration,

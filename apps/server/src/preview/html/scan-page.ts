@@ -9,6 +9,8 @@ const SILENT_TAGS = new Set(
   `script style title svg template iframe object canvas video audio select textarea button rt rp
   annotation noframes`.split(/\s+/),
 );
+/** What a template leaves behind when it had no value to fill in. */
+const UNFILLED = /^(?:undefined|null|\[object Object\]|\{\{.*\}\})?$/;
 const MAX_META_TAGS = 1000;
 /** Reading stops after this many elements and pieces of text, which bounds time and memory. */
 const MAX_TOKENS = 250_000;
@@ -48,11 +50,12 @@ export class ScannedPage {
       },
       onclosetag: (tag) => this.close(tag),
     };
+    const recognizeSelfClosing = html.startsWith('<?xml');
     // Nothing read here outlives the check, so strings need not be copied out of the page.
-    const parser = new Parser(handler, { detachStrings: false });
+    const parser = new Parser(handler, { detachStrings: false, recognizeSelfClosing });
     parser.end(html);
     this.outline.end();
-    this.title = cleanTag(this.title);
+    this.title = cleanTag(this.title).replace(UNFILLED, '');
   }
 
   /** The first of these meta tags that has a value. Names are in lower case. */
@@ -115,7 +118,7 @@ export class ScannedPage {
   }
 
   private noteMeta({ content, property, name, itemprop, 'http-equiv': header }: Attributes): void {
-    if (!content?.trim() || this.metaTags.size >= MAX_META_TAGS) return;
+    if (!content || UNFILLED.test(content.trim()) || this.metaTags.size >= MAX_META_TAGS) return;
     if (header?.toLowerCase() === 'refresh') {
       this.refresh ??= { content, withoutScripts: this.inNoscript };
     }

@@ -8,6 +8,11 @@ import { cleanLine } from '../text';
 import { quotedPost, startsWithCounts, withoutAdditions } from './post-text';
 import { readYouTubeData } from './youtube';
 
+/** Stands in for a post whose author shows it only to people who are signed in. */
+const WITHHELD = /^This post requires authentication/;
+/** `Ann (@ann@birds.example)`, as Mastodon titles a post on any host. */
+const FEDERATED_BYLINE = / \(@[\w.-]+@[\w.-]+\)$/;
+
 /** The ways that a platform names itself in titles, by its own name or a host's (`Twitter`). */
 function brandingOf({ name, hosts }: Platform) {
   const labels = hosts.map((host) => host.replace(/\..*/, '')).filter(({ length }) => length > 5);
@@ -46,6 +51,7 @@ function readUntitledPost(page: Page, branding: Branding): Content {
   const { tags, linked } = page;
   const title = ownTitle(page, branding);
   const description = descriptionOf(page);
+  if (WITHHELD.test(description)) return { title: '' };
   const isByline = (lead: string) => branding.byline.test(lead);
   const inTag = quotedPost(tags.meta('og:title'), isByline);
   const inTitle = quotedPost(tags.title, isByline);
@@ -93,5 +99,20 @@ export function readPlatformPage(page: Page, platform: Platform): Content | unde
     live: page.linked.live || undefined,
   };
   const data = isItem && platform.name === 'YouTube' ? readYouTubeData(page.html) : {};
-  return mergeContent(data, tagged);
+  // Where a video has no description, its tags hold the platform's slogan, in any language.
+  return mergeContent(
+    data,
+    data.description === '' ? { ...tagged, description: undefined } : tagged,
+  );
+}
+
+/** Reads a post on a Mastodon host that the platform table does not list. */
+export function readFederatedPost(page: Page): Content | undefined {
+  const byline = page.tags.meta('og:title');
+  if (!FEDERATED_BYLINE.test(byline) || !/\/\d+$/.test(page.url.pathname)) return undefined;
+  return {
+    title: withoutAdditions(descriptionOf(page)) || byline,
+    author: byline.replace(FEDERATED_BYLINE, ''),
+    imageUrl: imageOf(page),
+  };
 }

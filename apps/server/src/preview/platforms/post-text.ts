@@ -13,7 +13,9 @@ const ADDITIONS = [
   /^Attached: \d+ (?:images?|videos?|audio)(?: · \d+ \w+)* ?/,
   /^Posted (?:in r\/\w+ )?by u\/[\w-]+(?: [-•] ?)?/,
   /^(?:r\/\w+(?: -| on Reddit:)|From the \w+ community on Reddit:?) ?| : r\/\w+$/g,
-  /^(?:This Pin was discovered by|Explore this post and more from|This post requires authentication) .*/,
+  /^(?:This Pin was discovered by|Explore this post and more from|Enjoy the videos and music you love,) .*/,
+  /^This is ".* on Vimeo, the home for high quality videos.*/,
+  /\[contains quote post or other embedded content\]$/,
   /(?: (?:https?:\/\/t\.co|pic\.(?:twitter|x)\.com)\/\w+)+$/,
 ];
 /** `Ann on Instagram: "text"`, in any language, with or without its closing quote. */

@@ -37,7 +37,9 @@ export function readYouTubeData(html: string): Partial<Content> {
   if (player) {
     return {
       title: stringAt(player, 'title'),
-      description: stringAt(player, 'shortDescription'),
+      description: player.includes('"shortDescription"')
+        ? stringAt(player, 'shortDescription')
+        : undefined,
       author: stringAt(player, 'author'),
       durationSeconds: secondsOf(stringAt(player, 'lengthSeconds')),
       live: /"isLive(?:Now)?": ?true/.test(player),
@@ -49,7 +51,8 @@ export function readYouTubeData(html: string): Partial<Content> {
   if (heading) {
     return {
       title: titleIn(heading),
-      description: stringAt(after(html, /"attributedDescription":/), 'attributedDescription'),
+      description:
+        stringAt(after(html, /"attributedDescription":/), 'attributedDescription') || undefined,
       author: stringAt(after(html, /"videoOwnerRenderer":/), 'title'),
     };
   }

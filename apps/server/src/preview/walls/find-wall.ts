@@ -1,4 +1,4 @@
-import { hostOf, itemIdOf, platformOf, toWebUrl } from '@forelook/contract';
+import { carriesAddress, hostOf, itemIdOf, platformOf, toWebUrl } from '@forelook/contract';
 import { firstHeadingOf } from '../html/headline';
 import type { Page } from '../html/page';
 import type { Content } from '../preview';
@@ -26,8 +26,7 @@ const HEADLINE_WORDS = 5;
 
 const TITLE_SEPARATOR = / [-–—|/•·] |: /;
 
-const RETURN_ADDRESS = /=(?:https?(?::|%3A)|\/|%2F)|sessionId=/i;
-
+const returnsElsewhere = (url: URL) => carriesAddress(url) || /sessionId=/i.test(url.search);
 const straightened = (text: string) => text.replaceAll('’', "'");
 
 export function wallAtAddress(url: URL): Wall | undefined {
@@ -42,12 +41,15 @@ function wallInTitles(titles: string[]): Wall | undefined {
   return SIGNS.find(({ title }) => parts.some((part) => title.test(part)))?.wall;
 }
 
-function wallInBody({ html, tags, main }: Page, text: string): Wall | undefined {
-  const isBlank = main.words < BLANK_WORDS && tags.outline.words < NOTICE_WORDS;
+const isBlank = ({ tags, main }: Page) =>
+  main.words < BLANK_WORDS && tags.outline.words < NOTICE_WORDS;
+const onlyAsksPassword = (page: Page) => isBlank(page) && page.tags.asksPassword;
+
+function wallInBody(page: Page, text: string): Wall | undefined {
   const signs = SIGNS.find(
-    (row) => row.text.test(straightened(text)) || (isBlank && row.source?.test(html)),
+    (row) => row.text.test(straightened(text)) || (isBlank(page) && row.source?.test(page.html)),
   );
-  return signs?.wall ?? (isBlank && tags.asksPassword ? 'login' : undefined);
+  return signs?.wall ?? (onlyAsksPassword(page) ? 'login' : undefined);
 }
 
 /** Why a page that describes no item does not. */
@@ -87,7 +89,7 @@ export function findWall(page: Page, content: Content): Wall | undefined {
   const canonical = toWebUrl(tags.canonical ?? tags.meta('og:url'), url.href);
   const byAddress = wallAtAddress(url) ?? (canonical ? wallAtAddress(canonical) : undefined);
   // A guide to signing in has such an address too, but more text and nowhere to return to.
-  if (byAddress && (main.words < NOTICE_WORDS || RETURN_ADDRESS.test(url.search))) return byAddress;
+  if (byAddress && (main.words < NOTICE_WORDS || returnsElsewhere(url))) return byAddress;
   if (main.words >= ARTICLE_WORDS) return undefined;
 
   // A post may say anything, so the start of the page's own title is tried and not the post's text.
@@ -95,6 +97,8 @@ export function findWall(page: Page, content: Content): Wall | undefined {
   const title = ownTitle || content.title;
   const byTitle = SIGNS.find((row) => row.title.test(straightened(title)))?.wall;
   if (byTitle) return byTitle;
+  // A login page often carries the sharing tags of its site's front page.
+  if (onlyAsksPassword(page) && wallInTitles([tags.title]) === 'login') return 'login';
 
   const isHeadline = countWords(content.title) >= HEADLINE_WORDS;
   if (itemIdOf(url) || isSigned || main.words >= NOTICE_WORDS) return undefined;
