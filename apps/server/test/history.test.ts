@@ -68,6 +68,7 @@ describe('search', () => {
   it.each([
     ['  CREME   brulee ', 0],
     ['brûl\0ée', 0],
+    ['home creme', 0],
     ['%', 1],
     ['_', 2],
     ['strasse', 3],
@@ -75,6 +76,10 @@ describe('search', () => {
     ['東京', 5],
   ])('for %j finds just its title', async (q, index) => {
     expect((await list(user, { q })).items.map(({ title }) => title)).toEqual([TITLES[index]]);
+  });
+
+  it('needs every word', async () => {
+    expect((await list(user, { q: 'creme wrong' })).items).toEqual([]);
   });
 
   it('for blanks finds everything', async () => {

@@ -23,6 +23,11 @@ export function foldForSearch(text: string): string {
     .trim();
 }
 
+/** A title matches a search when it holds every one of these words, in any order. */
+export function searchWords(query = ''): string[] {
+  return foldForSearch(query).split(' ').filter(Boolean);
+}
+
 /** Characters that Unicode does not decompose, but that people type plainly. */
 const PLAIN_FORMS: Record<string, string> = {
   ø: 'o',

@@ -1,4 +1,4 @@
-import { type Decision, foldForSearch, type ScoredCheck } from '@forelook/contract';
+import { type Decision, foldForSearch, type ScoredCheck, searchWords } from '@forelook/contract';
 import { onceEach } from '@/lib/stores/once-each';
 import { newestFirst, timeOf } from './check-time';
 
@@ -14,12 +14,12 @@ const searchText = onceEach((check: ScoredCheck) => foldForSearch(check.title));
 /** Keeps the order, except that checks which fit into some minutes come best score first. */
 export function selectChecks(checks: ScoredCheck[], selection: Selection): ScoredCheck[] {
   const { decision, withinMinutes, from } = selection;
-  const words = foldForSearch(selection.q ?? '');
+  const words = searchWords(selection.q);
   const matches = checks.filter(
     (check) =>
       (!decision || check.decision === decision) &&
       timeOf(check) >= from &&
-      (!words || searchText(check).includes(words)),
+      words.every((word) => searchText(check).includes(word)),
   );
   if (withinMinutes === undefined) return matches;
 

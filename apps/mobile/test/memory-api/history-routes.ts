@@ -3,6 +3,7 @@ import {
   foldForSearch,
   historyQuerySchema,
   reflectRequestSchema,
+  searchWords,
   SYNCED_DAYS,
 } from '@forelook/contract';
 import { positionOf } from './account';
@@ -45,14 +46,14 @@ function changesBetween(account, from, to) {
 
 export const historyRoutes = {
   'GET /checks'({ account, query }) {
-    const { decision, q = '', before, cursor, limit } = valid(historyQuerySchema, query);
+    const { decision, q, before, cursor, limit } = valid(historyQuerySchema, query);
     if (cursor && !/^\d{4}-\S+ \S+$/.test(cursor)) refuse('invalid_request');
-    const words = foldForSearch(q);
+    const words = searchWords(q);
     const matches = account
       .history()
       .filter((check) => !decision || check.decision === decision)
       .filter((check) => !before || Date.parse(check.createdAt) < Date.parse(before))
-      .filter((check) => !words || foldForSearch(check.title).includes(words));
+      .filter((check) => words.every((word) => foldForSearch(check.title).includes(word)));
     const { items, next } = pageOf(matches, cursor ?? TOP, limit);
     return { items, nextCursor: next };
   },

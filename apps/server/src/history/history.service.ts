@@ -1,4 +1,4 @@
-import { foldForSearch, type HistoryPage, type HistoryQuery } from '@forelook/contract';
+import { searchWords, type HistoryPage, type HistoryQuery } from '@forelook/contract';
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import type { User } from '../auth/access';
@@ -29,7 +29,7 @@ const listMatches = statement('list_history_matches', (orm) => {
         inHistory,
         isPastPosition,
         eq(checks.decision, sql`coalesce(${param('decision')}, ${checks.decision})`),
-        sql`strpos(${checks.searchTitle}, ${param('words')}) > 0`,
+        sql`${checks.searchTitle} like all(${param('patterns')})`,
       ),
     )
     .orderBy(...newestFirst)
@@ -38,6 +38,8 @@ const listMatches = statement('list_history_matches', (orm) => {
     .where(and(isOwn, sql`${checks.id} = any(array${matches})`))
     .orderBy(...newestFirst);
 });
+
+const patternFor = (word: string) => `%${storable(word).replace(/[%_\\]/g, '\\$&')}%`;
 
 function startOf({ cursor, before }: HistoryQuery): Position {
   const position = cursor ? decodeCursor(positionSchema, cursor) : NEWEST;
@@ -55,14 +57,14 @@ export class HistoryService {
 
   async list(user: User, query: HistoryQuery): Promise<HistoryPage> {
     const { decision = null, limit } = query;
-    const words = query.q ? storable(foldForSearch(query.q)) : '';
-    const list = decision || words ? listMatches : listAll;
+    const patterns = searchWords(query.q).map(patternFor);
+    const list = decision || patterns.length > 0 ? listMatches : listAll;
     const rows = await list(this.database.orm).execute({
       userId: user.id,
       visibleAfter: visibleAfter(user.tier, this.clock.now()),
       ...positionValues(startOf(query)),
       decision,
-      words,
+      patterns,
       limit: limit + 1,
     });
     const { items, next } = pageOf(rows, limit);
