@@ -91,6 +91,13 @@ describe('no fault comes of', () => {
     }
   });
 
+  it.each([
+    [{ provider: 'apple', identityToken: 'a.b.c' }, 'nonce'],
+    [[], 'JSON object'],
+  ])('%j is told what it lacks', async (body, cause) => {
+    expect((await server.post('/auth/platform', body)).body.message).toContain(cause);
+  });
+
   it('a JSON content type with no body, where none is needed', async () => {
     const needsNone = ({ name }) => /^DELETE|cancel$|sign-out$/.test(name);
     for await (const { method, url, name, user } of eachRoute(needsNone)) {

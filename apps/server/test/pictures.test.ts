@@ -65,6 +65,7 @@ describe('an image check', () => {
   const ofSize = (bytes) => imageForm(Buffer.concat([JPEG], bytes));
   it.each([
     ['exactly 10 MB', () => ofSize(MAX_IMAGE_BYTES), 'scored'],
+    ['a file under another field name', () => imageForm(JPEG, 'a.jpg', 'file'), 'scored'],
     ['a byte more', () => ofSize(MAX_IMAGE_BYTES + 1), 'image_too_large'],
     ['a GIF named as a JPEG', () => imageForm(Buffer.from('GIF89a')), 'image_type'],
     ['an empty file', () => imageForm(Buffer.alloc(0)), 'image_type'],
@@ -74,6 +75,14 @@ describe('an image check', () => {
     const user = await server.signIn({ plus: true });
     const { body } = await user.post('/checks/image', form());
     expect(body.code ?? body.status).toBe(outcome);
+  });
+
+  it('says how to send an image that came as a raw body', async () => {
+    const user = await server.signIn({ plus: true });
+    const raw = { body: JPEG, headers: { 'content-type': 'image/jpeg' } };
+    expect((await user.post('/checks/image', '', raw)).body.message).toContain(
+      'multipart/form-data',
+    );
   });
 });
 

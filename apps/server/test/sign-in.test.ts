@@ -35,6 +35,25 @@ describe('signing in by email', () => {
     expect(body.profile.id).toBe(user.id);
   });
 
+  it.each(['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹', '०१२३४५६७८९'])(
+    'takes a code typed in %s',
+    async (digits) => {
+      const { email, code } = await sentCode();
+      const typed = code.replace(/\d/g, (digit) => digits[digit]);
+      expect((await verify(email, typed)).status).toBe(200);
+    },
+  );
+
+  it.each([
+    ['r&d@example.com', 204],
+    ['ann@example.xn--p1ai', 204],
+    ['ann..reed@example.com', 400],
+    ['ann@example', 400],
+    ['ann@example.com,bo@example.com', 400],
+  ])('answers a request for a code to %s with %i', async (email, status) => {
+    expect((await ask(email)).status).toBe(status);
+  });
+
   it('stores neither codes nor tokens', async () => {
     const { token } = await server.signIn();
     const { email, code } = await sentCode();

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const API_ERRORS = {
   invalid_request: [400, "That request couldn't be read."],
   no_link: [400, "That doesn't look like a link."],
-  invalid_url: [400, 'Only http and https links can be checked.'],
+  invalid_url: [400, "That address isn't valid. Only http and https links can be checked."],
   too_long: [400, 'That link is too long. The limit is 2,048 characters.'],
   not_public: [400, 'Only public links can be checked'],
   invalid_code: [400, 'That code is wrong or has expired. Try again, or ask for a new one.'],
@@ -53,7 +53,7 @@ export const CHECK_FAILURES = {
   score_error: "We couldn't score this one. Try again.",
   timeout: 'That took too long to check.',
 } as const;
-export type CheckFailureCode = keyof typeof CHECK_FAILURES;
+type CheckFailureCode = keyof typeof CHECK_FAILURES;
 
 /** Thrown by reading and scoring to end a check as `failed`. The message is shown to the user. */
 export class CheckFailure extends Error {

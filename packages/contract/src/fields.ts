@@ -20,6 +20,12 @@ function isTimeZone(name: string): boolean {
 const BAD_ZONE = 'Give a time zone by name, such as Europe/Lisbon.';
 export const timezoneSchema = z.string(BAD_ZONE).max(64, BAD_ZONE).refine(isTimeZone, BAD_ZONE);
 
+/** Text that a program sends. The message names the field, which Zod's own would not. */
+export function opaqueText(name: string, min: number, max: number) {
+  const message = `${name} is text of ${min} to ${max} characters.`;
+  return z.string(message).min(min, message).max(max, message);
+}
+
 export function wholeNumber(min: number, max: number, message: string) {
   return z.int(message).min(min, message).max(max, message);
 }

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { decisionSchema, scoredCheckSchema } from './check';
-import { instantSchema, wholeNumber } from './fields';
+import { instantSchema, opaqueText, wholeNumber } from './fields';
 import { MAX_SEARCH_LENGTH } from './limits';
 
 const BAD_LIMIT = 'limit is a whole number from 1 to 100.';
-const cursor = z.string().max(300).optional();
+const cursor = opaqueText('cursor', 0, 300).optional();
 
 export const historyQuerySchema = z.object({
   decision: decisionSchema.optional(),
   q: z
-    .string()
+    .string('Give q once.')
     .max(MAX_SEARCH_LENGTH, `A search can be up to ${MAX_SEARCH_LENGTH} characters.`)
     .optional(),
   /** Only checks older than this, so that paging can start where the phone's cache ends. */

@@ -14,10 +14,10 @@ import {
   Header,
   Post,
   Query,
-  UploadedFile,
+  UploadedFiles,
   UseInterceptors,
 } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-fastify/multipart';
+import { AnyFilesInterceptor } from '@nestjs/platform-fastify/multipart';
 import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 import { CurrentUser, PlusOnly, type User } from '../auth/access';
 import { Answers } from '../http/answers';
@@ -29,6 +29,7 @@ import { ThumbnailsService } from './thumbnails.service';
 
 const BYTES = { type: 'string', format: 'binary' };
 const UPLOAD_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 4, fieldSize: 1024 };
+const NO_FILE = 'Send the image as a file in multipart/form-data.';
 const imageQuerySchema = checkRequestSchema.pick({ id: true });
 
 @Controller('checks')
@@ -51,17 +52,18 @@ export class ChecksController {
   /** The interceptor keeps the upload in memory. */
   @PlusOnly()
   @Post('image')
-  @UseInterceptors(FileInterceptor('image', { limits: UPLOAD_LIMITS }))
+  @UseInterceptors(AnyFilesInterceptor({ limits: UPLOAD_LIMITS }))
   @ApiConsumes('multipart/form-data')
   @ApiBody({ schema: { type: 'object', required: ['image'], properties: { image: BYTES } } })
   @Answers(checkReplySchema)
   checkImage(
     @CurrentUser() user: User,
     @Query({ schema: imageQuerySchema }) { id }: Pick<CheckRequest, 'id'>,
-    @UploadedFile() file: { buffer: Buffer } | undefined,
+    @UploadedFiles() files: { buffer: Buffer }[] | undefined,
     @CallerGone() callerGone: AbortSignal,
   ): Promise<CheckReply> {
-    if (!file) throw new ApiError('invalid_request', { message: 'Pick an image to check.' });
+    const file = files?.[0];
+    if (!file) throw new ApiError('invalid_request', { message: NO_FILE });
     return this.checks.checkImage(user, { id, image: file.buffer }, callerGone);
   }
 

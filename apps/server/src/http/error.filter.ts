@@ -11,6 +11,8 @@ import { isOutage } from '../database/outage';
 import { describeError } from '../logging/describe-error';
 import { ApiError } from './api-error';
 
+const WRONG_MEDIA = 'Send JSON as application/json, and an image as multipart/form-data.';
+
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isOutage(error)) return new ApiError('unavailable');
@@ -19,6 +21,7 @@ function toApiError(error: unknown): ApiError {
   const status = error instanceof HttpException ? error.getStatus() : 500;
   if (status === 404) return new ApiError('not_found');
   if (status === 413) return new ApiError('body_too_large');
+  if (status === 415) return new ApiError('invalid_request', { message: WRONG_MEDIA });
   return new ApiError(status < 500 ? 'invalid_request' : 'internal');
 }
 

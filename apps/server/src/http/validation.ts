@@ -9,7 +9,8 @@ interface Issue {
 
 /** The contract words each field's rule for users. A body of the wrong kind has no such words. */
 export function refusalOf([issue]: readonly Issue[]): ApiError {
-  return new ApiError('invalid_request', issue?.path?.length ? { message: issue.message } : {});
+  const message = issue?.path?.length ? issue.message : 'Send a JSON object, as application/json.';
+  return new ApiError('invalid_request', { message });
 }
 
 export const validationPipe = new StandardSchemaValidationPipe({ exceptionFactory: refusalOf });

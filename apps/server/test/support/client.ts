@@ -28,8 +28,8 @@ export function createClient(baseUrl: string, token?: string) {
   };
 }
 
-export function imageForm(bytes: Buffer, name = 'picture.jpg') {
+export function imageForm(bytes: Buffer, name = 'picture.jpg', field = 'image') {
   const form = new FormData();
-  form.append('image', new Blob([bytes], { type: 'image/jpeg' }), name);
+  form.append(field, new Blob([bytes], { type: 'image/jpeg' }), name);
   return form;
 }
