@@ -28,6 +28,9 @@ export const page = (title, head = '', body = '') =>
 
 export const file = (type, body, status = 200) => reply(status, { 'content-type': type }, body);
 
+export const oEmbed = (fields) =>
+  file('application/json', JSON.stringify({ type: 'rich', ...fields }));
+
 /** Gives each test the real reader and fetcher over a loopback web of its own. */
 export function withReader() {
   let web, fetcher;
