@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { OFFLINE_EXPO } from '../../dev/expo';
 
 export const ROOT = path.resolve(import.meta.dirname, '../..');
 export const APP = path.join(ROOT, 'apps/mobile');
@@ -12,12 +13,9 @@ export async function run(command, cwd = APP, env = {}) {
     cwd,
     env: {
       ...process.env,
+      ...OFFLINE_EXPO,
       CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DOTENV: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-      BROWSER: 'none',
       EXPO_PUBLIC_API_URL: 'https://api.forelook.test',
       ...env,
     },
