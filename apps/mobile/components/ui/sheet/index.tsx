@@ -1,11 +1,12 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable as Scrim, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../button';
+import { Pressable } from '../pressable';
 import { Column, Footer } from '../screen';
 import { Heading } from '../text';
 
@@ -48,19 +49,21 @@ export function Sheet({ title, onClose, children, footer, testID }: Props) {
 
   return (
     <View className="flex-1 overflow-hidden bg-scrim">
-      <Scrim aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={{ marginTop: 'auto', maxHeight: '100%', paddingTop: top + 12 }}
+        style={{ flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingTop: top + 12 }}
       >
-        <Animated.View style={[{ flexShrink: 1 }, position]}>
+        <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+        <Animated.View style={[{ flexShrink: 1, width: '100%', maxWidth: 600 }, position]}>
           <View
             role="dialog"
             aria-modal
+            // A phone's View ignores aria-modal.
+            accessibilityViewIsModal
             aria-label={title}
             testID={testID}
             onAccessibilityEscape={onClose}
-            className="w-full max-w-[600px] shrink self-center rounded-t-3xl border-t border-edge bg-sheet"
+            className="shrink rounded-t-3xl border-t border-edge bg-sheet"
           >
             <GestureDetector gesture={drag}>
               <View collapsable={false} className="pb-2 pl-5 pr-2 pt-2">
