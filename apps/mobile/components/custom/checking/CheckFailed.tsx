@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
+import { useAnnouncement } from '@/components/ui/notice/use-announcement';
 import { Body, Footer } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/lib/auth/use-session';
@@ -35,6 +36,8 @@ export function CheckFailed({ error: { code, message }, subject, onRetry, onLeav
     timeout: t('checking.timeout'),
     network: t('common.noConnection'),
   };
+  const explanation = ownWords[code] ?? message;
+  useAnnouncement(explanation);
 
   return (
     <>
@@ -44,7 +47,7 @@ export function CheckFailed({ error: { code, message }, subject, onRetry, onLeav
           icon={ICONS[code] ?? 'alert'}
           color="fair"
           title={t(code === 'timeout' ? 'checking.timedOut' : 'checking.failed')}
-          text={ownWords[code] ?? message}
+          text={explanation}
         >
           <Text variant="caption" className="text-center">
             {joinFacts(subject, t('checking.free'))}

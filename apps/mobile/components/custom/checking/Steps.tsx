@@ -18,7 +18,11 @@ export function Steps({ kind, scoring }: { kind: 'url' | 'image'; scoring: boole
     },
   ];
   return (
-    <View aria-live="polite" className="w-full max-w-80 flex-row gap-2 self-center">
+    <View
+      aria-live="polite"
+      collapsable={false}
+      className="w-full max-w-80 flex-row gap-2 self-center"
+    >
       {steps.map(({ label, reached, current }, index) => (
         <View key={index} className="flex-1 gap-2">
           <View className={`h-1 rounded-full ${reached ? 'bg-accent' : 'bg-track'}`} />

@@ -60,7 +60,13 @@ export function CheckRow({ check, footer, ...press }: Props) {
             )}
           </View>
         </View>
-        <View role="img" aria-label={spokenScore} className="min-w-8 items-center gap-1">
+        <View
+          role="img"
+          aria-label={spokenScore}
+          // A phone drops a view that only lays out, and its label with it.
+          collapsable={false}
+          className="min-w-8 items-center gap-1"
+        >
           <Text variant="title" scale="figure" style={tint}>
             {check.score}
           </Text>

@@ -23,7 +23,11 @@ export function ImageCheckScreen() {
     <Screen testID="image">
       <StackHeader title={t('image.title')} />
       <Body className="pb-1">
-        <Card aria-live="polite" className="min-h-56 grow justify-center overflow-hidden">
+        <Card
+          aria-live="polite"
+          collapsable={false}
+          className="min-h-56 grow justify-center overflow-hidden"
+        >
           {problem && (
             <EmptyState
               testID="image-problem"
@@ -55,6 +59,7 @@ export function ImageCheckScreen() {
             <Image
               testID="image-preview"
               source={{ uri: ready.uri }}
+              accessible
               accessibilityLabel={t('image.preview')}
               contentFit="contain"
               cachePolicy="none"

@@ -68,7 +68,7 @@ export function OnboardingScreen() {
             <View className="grow justify-center py-5">
               <Picture />
             </View>
-            <View aria-live="polite" className="gap-2">
+            <View aria-live="polite" collapsable={false} className="gap-2">
               <Heading variant="title" className="text-3xl">
                 {t(`onboarding.${name}.title`)}
               </Heading>

@@ -15,7 +15,12 @@ export function FeelingPrompt({ className = '' }: { className?: string }) {
   if (!check) return null;
 
   return (
-    <Card testID="feeling-prompt" aria-live="polite" className={`gap-2 p-3 ${className}`}>
+    <Card
+      testID="feeling-prompt"
+      aria-live="polite"
+      collapsable={false}
+      className={`gap-2 p-3 ${className}`}
+    >
       <View className="flex-row items-center pl-1">
         <View className="flex-1">
           <Heading variant="label" scale="control">

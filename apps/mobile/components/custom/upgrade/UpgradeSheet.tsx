@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { Button } from '@/components/ui/button';
 import { ErrorLine, Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/components/ui/notice/use-announcement';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
@@ -27,6 +28,7 @@ export function UpgradeSheet({ navigation, route: { params } }: ScreenProps<'Upg
   const { offer, offerState, store, reloadOffer, purchase, restore } = useBilling();
   const [outcome, setOutcome] = useState<Unfinished | null>(null);
   const { busy, error, run } = useTask();
+  useAnnouncement(outcome && t(`upgrade.outcome.${outcome}`));
 
   // Plus can also arrive on its own, when a pending purchase is approved.
   useEffect(() => {

@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { colors, type ColorName } from '@/lib/theme/tokens';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   icon: IconName;
@@ -37,10 +38,7 @@ export function Notice({ icon, color = 'soft', title, text, action, testID }: Pr
 
 /** What went wrong, beside the thing that caused it. Spoken when it appears. */
 export function ErrorLine({ message, testID }: { message?: string | null; testID?: string }) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" testID={testID} className="flex-row gap-2">

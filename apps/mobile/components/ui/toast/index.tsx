@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -8,6 +8,7 @@ import { colors, type ColorName } from '@/lib/theme/tokens';
 import { useFill } from '@/lib/theme/use-fill';
 import { Button } from '../button';
 import { Icon, type IconName } from '../icon';
+import { useAnnouncement } from '../notice/use-announcement';
 import { Column } from '../screen';
 import { Text } from '../text';
 
@@ -56,11 +57,11 @@ function ToastCard({ message, icon = 'done', color = 'good', action, durationMs 
     transform: [{ translateY: (shown.get() - 1) * 24 }],
   }));
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
-  }, [message, durationMs]);
+  }, [durationMs]);
 
   return (
     <Animated.View style={entrance}>
