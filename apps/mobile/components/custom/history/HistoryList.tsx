@@ -63,7 +63,13 @@ export const HistoryList = memo(function HistoryList(view: Props) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={
-        <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.accent} />
+        <RefreshControl
+          refreshing={refreshing}
+          onRefresh={refresh}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
+        />
       }
       ListFooterComponent={<Column className="pb-6">{ending()}</Column>}
     />

@@ -1,6 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { useState, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fontScaleCaps } from '@/lib/theme/tokens';
 import { Button } from '../button';
 import { Icon, type IconName } from '../icon';
@@ -18,6 +18,9 @@ const frameStyle = tva({
 const inputStyle = tva({
   base: 'min-h-[52px] min-w-0 flex-1 py-3 pr-3 text-[16px] text-ink web:outline-none',
 });
+
+/** iOS thins this colour behind selected text. Android paints it as it is. */
+const SELECTION = Platform.select({ android: colors.selection, default: colors.accent });
 
 interface Props extends TextInputProps {
   label: string;
@@ -56,7 +59,9 @@ export function TextField({
           aria-label={label}
           keyboardAppearance="dark"
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           maxFontSizeMultiplier={fontScaleCaps.control}
           className={inputStyle({ class: className })}
           {...input}
