@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from '@/components/ui/toast';
+import { hideToast, ToastHost } from '@/components/ui/toast';
 import { RuntimeProvider } from '@/lib/runtime/context';
 import { createRuntime } from '@/lib/runtime/create-runtime';
 import type { AppServices } from '@/lib/services';
@@ -18,6 +18,10 @@ export function createApp(services: AppServices) {
   // The splash stays until the cache has been read, so the first frame is the right screen.
   void preventAutoHideAsync();
   const runtime = createRuntime(services);
+  // A toast, and its Undo, belong to the session that raised it.
+  runtime.sessions.store.subscribe(({ status }, before) => {
+    if (before.status === 'signed_in' && status !== 'signed_in') hideToast();
+  });
 
   return function App() {
     useEffect(() => runtime.start(), []);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { AccessibilityInfo } from 'react-native';
 import { createTestServices } from '@/test/test-services';
 import { createApp } from '../create-app';
 
@@ -91,4 +92,26 @@ it('explains a refused photo permission, with a way to Settings', async () => {
   await screen.findByText('Photo access is off');
   await tapLabel('Open Settings');
   await waitFor(() => expect(services.openSystemSettings).toHaveBeenCalledTimes(1));
+});
+
+it('speaks why a check failed', async () => {
+  const { server } = await signIn();
+  server.fail(503, { route: 'POST /checks' });
+  await submitLink();
+  const failure = await screen.findByTestId('checking-error');
+  const [spoken] = AccessibilityInfo.announceForAccessibility.mock.lastCall;
+  expect(failure).toHaveTextContent(spoken, { exact: false });
+});
+
+it('holds VoiceOver in a sheet, and asks aloud before its escape gesture drops a note', async () => {
+  await signIn((account) => account.addCheck({ score: 50, decision: 'skipped' }));
+  await tap(/^home-row-/);
+  await tap('result-reflect');
+  await type('reflection-note', 'Half a thought');
+  const sheet = await screen.findByTestId('reflection');
+  expect(sheet).toHaveProp('accessibilityViewIsModal', true);
+  await act(async () => fireEvent(sheet, 'accessibilityEscape'));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Discard what you wrote?',
+  );
 });

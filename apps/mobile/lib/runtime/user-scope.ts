@@ -48,7 +48,7 @@ export function createUserScope(app: AppBase, { token, known, shelf, onUnauthori
     queue,
     cache,
     usage: createUsage(base),
-    goals: createGoals(base),
+    goals: createGoals(base, profile),
     visible: createVisibleChecks(base, { profile, cache, queue }),
     thumbnails: createLocalThumbnails(base, profile, cache),
     field: createLinkField(),

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,6 +9,7 @@ import { Heading } from '@/components/ui/text';
 import { useCheckRun } from '@/lib/checking/use-check-run';
 import { FILL_MS } from '@/lib/theme/use-fill';
 import { ScoreDial } from '../score/ScoreDial';
+import { useLeave } from '../shared/use-leave';
 import { CheckFailed } from './CheckFailed';
 import { Steps } from './Steps';
 
@@ -25,7 +27,7 @@ export function CheckingScreen({ navigation }: ScreenProps<'Checking'>) {
       fillMs,
     );
     return () => clearTimeout(timer);
-  }, [scoredId, fillMs, navigation, dismiss]);
+  }, [scoredId, fillMs, navigation]);
 
   // However the screen is left, Android's back button included, the check ends with it.
   useEffect(
@@ -36,6 +38,13 @@ export function CheckingScreen({ navigation }: ScreenProps<'Checking'>) {
       }),
     [navigation, failed, cancel, dismiss],
   );
+
+  // An unsaved note below refuses the way Home, which would leave this screen up with no check.
+  const leave = useLeave();
+  const empty = useIsFocused() && !run;
+  useEffect(() => {
+    if (empty) leave();
+  }, [empty, leave]);
 
   const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
   const subject = run?.subject.kind === 'url' ? run.subject.host : t('checking.image');

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { Button } from '@/components/ui/button';
 import { ErrorLine } from '@/components/ui/notice';
+import { useAnnouncement } from '@/components/ui/notice/use-announcement';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
@@ -33,7 +34,12 @@ export function ReflectionSheet({ navigation, route: { params } }: ScreenProps<'
   });
   const { isSubmitSuccessful: saved, dirtyFields } = formState;
 
-  usePreventRemove(Boolean(dirtyFields.note) && !saved, ({ data }) => setHeldExit(data.action));
+  usePreventRemove(Boolean(dirtyFields.note) && !saved, ({ data }) => {
+    if (navigation.isFocused()) setHeldExit(data.action);
+  });
+  // A share is checked on top of the note, which is then there to come back to.
+  useEffect(() => navigation.addListener('blur', () => setHeldExit(null)), [navigation]);
+  useAnnouncement(heldExit && t('reflection.discardQuestion'));
   useEffect(() => {
     if (saved) navigation.goBack();
   }, [saved, navigation]);
