@@ -23,7 +23,7 @@ export interface StoreClient {
   onReceipt(listener: (receipt: string) => void): () => void;
 }
 
-export type PlatformIdentity = Omit<PlatformRequest, 'timezone'>;
+type PlatformIdentity = Omit<PlatformRequest, 'timezone'>;
 
 /** Resolves to null when the user backs out. */
 export type PlatformSignIn = (provider: Provider) => Promise<PlatformIdentity | null>;

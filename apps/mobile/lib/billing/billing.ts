@@ -7,7 +7,7 @@ import type { Offer } from '@/lib/services';
 
 const RETRY_MS = 60_000;
 
-export interface Billing {
+interface Billing {
   /** Null when the store has no offer, or the server could not verify a purchase from it. */
   getOffer(): Promise<Offer | null>;
   purchase(): Promise<'purchased' | 'pending' | 'cancelled'>;

@@ -6,7 +6,7 @@ export interface Problem {
   message: string;
 }
 
-type Subject = { kind: 'url'; url: string; host: string } | { kind: 'image'; uri: string };
+type Subject = { kind: 'url'; host: string } | { kind: 'image' };
 
 /** One check, as the Checking screen sees it. */
 export interface CheckRun {
@@ -21,7 +21,5 @@ export type Job =
   | { kind: 'image'; image: PickedImage };
 
 export function subjectOf(job: Job): Subject {
-  return job.kind === 'url'
-    ? { kind: 'url', url: job.link.url, host: job.link.host }
-    : { kind: 'image', uri: job.image.uri };
+  return job.kind === 'url' ? { kind: 'url', host: job.link.host } : { kind: 'image' };
 }

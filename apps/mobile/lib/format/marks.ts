@@ -1,4 +1,4 @@
-export interface TitlePiece {
+interface TitlePiece {
   text: string;
   marked: boolean;
 }

@@ -23,8 +23,6 @@ interface History {
   refreshing: boolean;
   /** Checks may be missing from the list, because the server could not be asked for them. */
   failed: boolean;
-  /** The last sync did not get through, so the list may be out of date. */
-  stale: boolean;
   loadMore(): void;
   refresh(): Promise<void>;
 }
@@ -87,7 +85,6 @@ export function useHistory({ filter, query, withinMinutes }: HistoryOptions): Hi
     loadingMore: !loading && older.loading,
     refreshing,
     failed: status.failed || (hasOlder && older.failed),
-    stale: status.stale,
     loadMore,
     refresh,
   };

@@ -1,4 +1,4 @@
-export type AppEvent =
+type AppEvent =
   /** A share or a link arrived, or Home has something to say. */
   | { type: 'home' }
   | { type: 'checking' }

@@ -17,7 +17,7 @@ const chipStyle = tva({
   },
 });
 
-export interface Choice<T> {
+interface Choice<T> {
   value: T;
   label: string;
   spokenLabel?: string;
