@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Preview } from '../../apps/server/src/preview/preview';
 import { readJsonl } from '../jsonl';
 
-export type Split = 'train' | 'test';
+type Split = 'train' | 'test';
 
 export interface RatedItem {
   preview: Preview;

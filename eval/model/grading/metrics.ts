@@ -15,7 +15,7 @@ function ranksOf(amounts: number[]): number[] {
   return amounts.map((amount) => ranks.get(amount)!);
 }
 
-export function spearman(a: number[], b: number[]): number {
+function spearman(a: number[], b: number[]): number {
   return sampleCorrelation(ranksOf(a), ranksOf(b));
 }
 

@@ -6,13 +6,13 @@ import { compareVerdicts, type Outcome } from '../grading/metrics';
 import { bySignal } from './fit-linear';
 
 /** What the model answered, from 0 to 1, for an item that it had not been taught. */
-export interface Trial {
+interface Trial {
   labels: Signals;
   shares: Signals;
 }
 
 /** Each verdict should be found this often. It leaves a margin for other samples of items. */
-const WANTED_RECALL = 0.76;
+const WANTED_RECALL = 0.745;
 
 export function outcomesOf(trials: Trial[], spreads: Weights['spreads']): Outcome[] {
   return trials.map(({ labels, shares }) => ({

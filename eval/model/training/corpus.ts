@@ -31,9 +31,17 @@ function testTexts(folder: string): string[] {
   return [...texts, ...readVerdicts(folder, 'test').map(({ preview }) => preview.title)];
 }
 
-/** A teaser may be met as a headline or as a post, so it is taught as each in turn. */
+/** Teasers take each guise in turn, or the model would learn their lesson for one guise only. */
+const GUISES: Omit<Preview, 'title'>[] = [
+  { sourceType: 'article' },
+  { sourceType: 'article', host: 'news.example' },
+  { sourceType: 'article' },
+  { sourceType: 'social' },
+  { sourceType: 'social', host: 'twitter.com' },
+];
+
 export function teaserPreview(title: string, turn: number): Preview {
-  return { sourceType: turn % 3 === 0 ? 'social' : 'article', title };
+  return { ...GUISES[turn % GUISES.length]!, title };
 }
 
 function readExtraItems(teasers: PublicRow[]): RatedItem[] {

@@ -4,7 +4,7 @@ import type { Evidence } from '../../../apps/server/src/scoring/built-in/learned
 import type { Example } from './examples';
 import { fitRidge } from './ridge';
 
-export interface Advice {
+interface Advice {
   evidence: Evidence;
   label: number;
 }

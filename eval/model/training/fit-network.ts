@@ -11,7 +11,7 @@ export interface Lesson {
   weight: number;
 }
 
-const PLAN = { units: 24, epochs: 30, batch: 64, rate: 0.005 };
+const PLAN = { units: 32, epochs: 30, batch: 64, rate: 0.005 };
 const LAYERS = ['direct', 'hidden', 'output'] as const;
 
 function blank(size: number): Network {

@@ -28,8 +28,8 @@ function lessonOf({ inputs, guess, floor }: Question, level: number, importance:
  * takes in most of what is not hard news. TA1C's yes or no covers even a mild tease.
  */
 function baitOfTeaser({ id, label }: PublicRow, turn: number) {
-  if (id.startsWith('bait-ta1c')) return { level: 13 + 33 * label, weight: 0.6 };
-  return { level: 10 + 55 * label, weight: turn % 5 < 2 ? 0.35 : 0 };
+  if (id.startsWith('bait-ta1c')) return { level: 12 + 40 * label, weight: 1 };
+  return { level: 10 + 55 * label, weight: turn % 3 > 0 ? 0.45 : 0 };
 }
 
 /**

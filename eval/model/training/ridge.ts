@@ -1,6 +1,6 @@
 import { SLOTS, type Features } from '../../../apps/server/src/scoring/built-in/learned/features';
 
-export interface Observation {
+interface Observation {
   features: Features;
   target: number;
   weight: number;

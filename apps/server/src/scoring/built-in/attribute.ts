@@ -1,15 +1,16 @@
-import type { Cause, Mood, Topic } from './causes';
+import type { Cause, Hook, Mood, Topic } from './causes';
 import { dot, passageFeatures, SCALE } from './learned/features';
 import { STOP_WORDS } from './lexicon/function-words';
 import type { Match } from './text/phrases';
-import { isWord, quote, type Token } from './text/tokens';
+import { isWord, type Token } from './text/tokens';
 import type { Vocabulary } from './text/vocabulary';
 import type { Passage, Wording } from './text/wording';
 
 /** The points by which each token of the title and description moved one signal. */
-export type Influence = (token: Token) => number;
+type Influence = (token: Token) => number;
 
 const QUOTED_FROM_POINTS = 3;
+const NAMED_FROM_POINTS = 6;
 
 export function measureInfluence({ title, description }: Wording, vocabulary: Vocabulary) {
   const inTitle = new Map(
@@ -25,14 +26,23 @@ export function measureInfluence({ title, description }: Wording, vocabulary: Vo
     };
 }
 
-/** Keeps the order, widens each match to the longest that overlaps it, and drops repeats. */
+/** Only spaces, or the small words of a shouted phrase. */
+const JOINING_GAP = /^ ?(\p{Lu}{1,2} )*$/u;
+
+/** In the order of the matches, with those that overlap or run on joined into one quote. */
 export function quotesOf(source: string, matches: Match<unknown>[]): string[] {
-  const longestFirst = matches.toSorted((a, b) => b.tokens.length - a.tokens.length);
-  const quotes = matches.map((match) => {
-    const widest = longestFirst.find(({ tokens }) => tokens.some((t) => match.tokens.includes(t)));
-    return quote(source, (widest ?? match).tokens);
+  const spans = matches.map(({ tokens }) => {
+    const last = tokens.at(-1)!;
+    return { from: tokens[0]!.start, to: last.start + last.text.length };
   });
-  return [...new Set(quotes)];
+  const joined: typeof spans = [];
+  for (const { from, to } of spans.toSorted((a, b) => a.from - b.from)) {
+    const open = joined.at(-1);
+    if (open && JOINING_GAP.test(source.slice(open.to, from))) open.to = Math.max(open.to, to);
+    else joined.push({ from, to });
+  }
+  const whole = spans.map(({ from }) => joined.find(({ to }) => to > from)!);
+  return [...new Set(whole.map(({ from, to }) => source.slice(from, to)))];
 }
 
 /** One cause for each topic or mood that is mentioned. The title is quoted before the description. */
@@ -62,9 +72,13 @@ function isQuotable(token: Token, source: string): boolean {
 }
 
 /** The title's telling words: one cause for those that raised the signal, one for the rest. */
-export function wordingCauses({ title }: Wording, influence: Influence): Cause<'wording'>[] {
+export function wordingCauses(
+  { title }: Wording,
+  influence: Influence,
+  vocabulary: Vocabulary,
+): Cause<'wording'>[] {
   const words = title.tokens
-    .filter((token) => isQuotable(token, title.source))
+    .filter((token) => vocabulary.isOrdinary(token.key) && isQuotable(token, title.source))
     .map((token) => ({ text: token.text, points: influence(token) }))
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points));
   return [1, -1].map((direction) => {
@@ -75,4 +89,17 @@ export function wordingCauses({ title }: Wording, influence: Influence): Cause<'
       quotes: [...new Set(moving.map(({ text }) => text))],
     };
   });
+}
+
+/** Small words that pull without making a phrase, and so are never quoted. */
+const MANNERS: [Hook, RegExp][] = [
+  ['withholds', /^(this|these|here|what|why|it|she|he|then|est[aeo]s?|asi|cual(es)?)$/],
+  ['flatters', /^(you|your|youre|youll|youve|te|tus?)$/],
+];
+
+export function mannerCauses({ title }: Wording, influence: Influence): Cause<Hook>[] {
+  return MANNERS.map(([kind, pattern]) => {
+    const tokens = title.tokens.filter(({ key }) => pattern.test(key));
+    return { kind, points: tokens.reduce((sum, token) => sum + influence(token), 0), quotes: [] };
+  }).filter(({ points }) => points >= NAMED_FROM_POINTS);
 }

@@ -71,7 +71,7 @@ export type Mood = 'anger' | 'distress' | 'fear' | 'envy';
 /** `feed` is the platform around a short or a post; `endless_feed` is found on the page itself. */
 export type Distraction = 'feed' | 'endless_feed' | 'autoplay' | 'ads' | 'slideshow';
 
-/** `wording` is what the model learned from words that belong to no named topic, hook or mood. */
+/** `wording` is what the model has learned of single words in the title. */
 export interface CauseKinds {
   value: Topic | BodyTrait | 'wording' | 'site';
   bait: Hook | 'wording';

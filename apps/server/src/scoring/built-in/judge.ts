@@ -1,6 +1,12 @@
 import { clampSignal, type Signal } from '@forelook/contract';
 import type { Preview } from '../../preview/preview';
-import { measureInfluence, mentionCauses, quotesOf, wordingCauses } from './attribute';
+import {
+  mannerCauses,
+  measureInfluence,
+  mentionCauses,
+  quotesOf,
+  wordingCauses,
+} from './attribute';
 import type { Cause, CauseKinds, Judgement } from './causes';
 import { answer, spreadOut } from './learned/answer';
 import { dot, siteFeatures, topicFeatures } from './learned/features';
@@ -13,6 +19,9 @@ import { feedShare, pageDistractions } from './measured/focus';
 import { likelyMinutes, timeShare } from './measured/time';
 import { combine, ramp } from './shares';
 import { readWording } from './text/wording';
+
+/** With less to read than this, the model is left to hedge. */
+const SURE_FROM_WORDS = 3;
 
 function cause<Kind>(kind: Kind, points: number, quotes: string[] = []): Cause<Kind> {
   return { kind, points, quotes };
@@ -38,10 +47,12 @@ export function judgePreview(preview: Preview, weights: Weights = shippedWeights
   const distractions = pageDistractions(preview);
   const influenceOn = measureInfluence(wording, vocabulary);
 
+  const wordsRead = wording.title.tokens.length + wording.description.tokens.length;
   const questions = poseQuestions(gatherEvidence(preview, wording, vocabulary), linear);
   function learned(signal: Signal): number {
     const hedged = answer(questions[signal], networks[signal]);
-    return wording.unlearned ? hedged : spreadOut(hedged, spreads[signal]);
+    const isUnsure = wording.unlearned || (signal === 'value' && wordsRead < SURE_FROM_WORDS);
+    return isUnsure ? hedged : spreadOut(hedged, spreads[signal]);
   }
 
   const promised = 100 * learned('value');
@@ -65,7 +76,7 @@ export function judgePreview(preview: Preview, weights: Weights = shippedWeights
     causes: {
       value: ranked<CauseKinds['value']>([
         ...mentionCauses(wording, ({ topics }) => topics, influenceOn(linear.value)),
-        ...wordingCauses(wording, influenceOn(linear.value)),
+        ...wordingCauses(wording, influenceOn(linear.value), vocabulary),
         cause('site', 100 * dot(siteFeatures(preview.host), linear.value)),
         ...found,
       ]),
@@ -73,7 +84,8 @@ export function judgePreview(preview: Preview, weights: Weights = shippedWeights
         ...pullsOf(wording.hooks, linear.bait).map(({ kind, share, hooks }) =>
           cause(kind, 100 * share, quotesOf(preview.title, hooks)),
         ),
-        ...wordingCauses(wording, influenceOn(linear.bait)),
+        ...mannerCauses(wording, influenceOn(linear.bait)),
+        ...wordingCauses(wording, influenceOn(linear.bait), vocabulary),
       ]),
       cost: ranked<CauseKinds['cost']>([
         cause('time', 100 * timeShare(likelyMinutes(preview, wording))),

@@ -24,7 +24,11 @@ export function minutesOf(preview: Preview): number | null {
   return minutes === null ? null : Math.max(1, Math.round(minutes));
 }
 
+/** Whether the item is a text to read, and all of it was counted. */
+export function hasWholeBody(preview: Preview): boolean {
+  return (preview.words ?? 0) >= BODY_FROM_WORDS && !preview.paywalled && !isWatched(preview);
+}
+
 export function basisOf(preview: Preview): Basis {
-  const hasBody = Boolean(preview.text) && (preview.words ?? 0) >= BODY_FROM_WORDS;
-  return hasBody && !preview.paywalled && !isWatched(preview) ? 'full_text' : 'preview';
+  return preview.text && hasWholeBody(preview) ? 'full_text' : 'preview';
 }

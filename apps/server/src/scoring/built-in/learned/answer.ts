@@ -3,7 +3,7 @@ import type { Question } from './inputs';
 import { runNetwork, type Network } from './network';
 
 /** A fitted model hedges towards the middle, where every verdict is "maybe later". */
-export interface Spread {
+interface Spread {
   centre: number;
   factor: number;
 }

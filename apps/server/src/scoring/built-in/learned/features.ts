@@ -64,7 +64,7 @@ export function formatOf({ sourceType }: Preview): SourceType {
 }
 
 /** The mean word vector, shrunk for few words. `among` counts the words of the whole passage. */
-function meaningOf(tokens: Token[], vocabulary: Vocabulary, among = tokens): number[] {
+export function meaningOf(tokens: Token[], vocabulary: Vocabulary, among = tokens): number[] {
   const weightOf = ({ key }: Token) => (STOP_WORDS.has(key) ? 0.4 : 1);
   const total = among.filter(isWord).reduce((sum, token) => sum + weightOf(token), 1.5);
   const meaning = new Array<number>(VECTOR_SIZE).fill(0);

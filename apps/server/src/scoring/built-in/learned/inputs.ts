@@ -1,7 +1,7 @@
 import { SIGNALS, type Signal } from '@forelook/contract';
 import type { Preview } from '../../../preview/preview';
 import { exactMinutesOf, isWatched } from '../length';
-import { STOP_WORDS } from '../lexicon/function-words';
+import { ENGLISH_STOP_WORDS, STOP_WORDS } from '../lexicon/function-words';
 import { MOODS } from '../lexicon/moods';
 import { SITE_KINDS, siteKindOf } from '../lexicon/sites';
 import { feedShare } from '../measured/focus';
@@ -14,6 +14,7 @@ import {
   dot,
   formatFeatures,
   formatOf,
+  meaningOf,
   passageFeatures,
   SCALE,
   scaled,
@@ -40,6 +41,9 @@ export interface Question {
   floor: number;
 }
 
+/** Word vectors start with the axes along which titles differ most. More of them only add noise. */
+const MAIN_AXES = 8;
+const FORMATS = ['article', 'video', 'short', 'social'];
 const SUBJECTS = [...TOPICS, ...MOODS].map(([kind]) => kind);
 
 function mentions({ topics, moods }: Passage): Set<string> {
@@ -55,16 +59,23 @@ function outlineOf(preview: Preview, wording: Wording, vocabulary: Vocabulary): 
   const site = siteKindOf(preview.host ?? '');
   const [inTitle, inDescription] = [mentions(wording.title), mentions(wording.description)];
   return [
-    ...['article', 'video', 'short', 'social'].map((kind) => Number(kind === formatOf(preview))),
+    ...FORMATS.map((kind) => Number(kind === formatOf(preview))),
     ...SITE_KINDS.map((kind) => Number(kind === site)),
     ...SUBJECTS.map((kind) => (inTitle.has(kind) ? 1 : 0.4 * Number(inDescription.has(kind)))),
     Number(wording.unlearned),
     wording.unlearned ? 0 : Math.log((words.length + 1) / 10),
-    shareOf((key) => STOP_WORDS.has(key)),
+    shareOf((key) => ENGLISH_STOP_WORDS.has(key)),
+    shareOf((key) => STOP_WORDS.has(key) && !ENGLISH_STOP_WORDS.has(key)),
     shareOf((key) => !vocabulary.isOrdinary(key)),
     shareOf((key) => !vocabulary.has(key)),
     shareOf((key) => key.length >= 9),
     ...[/^(i|im|my|me)$/, /^your?$/, /^(this|these)$/, /^#$/, /^"$/, /^[|-]$/, /^\d/].map(has),
+    ...meaningOf(
+      words.filter(({ key }) => !STOP_WORDS.has(key)),
+      vocabulary,
+    )
+      .slice(0, MAIN_AXES)
+      .map((amount) => 0.4 * amount),
   ];
 }
 

@@ -15,7 +15,7 @@ export const HOOKS: Hook[] = [
   'emoji',
 ];
 
-export interface Pull {
+interface Pull {
   kind: Hook;
   /** From 0 to 1. */
   share: number;

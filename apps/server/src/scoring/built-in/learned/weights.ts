@@ -30,12 +30,10 @@ const weightsSchema = z.object({
 
 export type Weights = z.output<typeof weightsSchema>;
 
-export function unpackWeights(packed: Uint8Array): Weights {
-  return weightsSchema.parse(decode(brotliDecompressSync(packed)));
-}
-
 let shipped: Weights | undefined;
 
 export function shippedWeights(): Weights {
-  return (shipped ??= unpackWeights(readFileSync(WEIGHTS_FILE)));
+  return (shipped ??= weightsSchema.parse(
+    decode(brotliDecompressSync(readFileSync(WEIGHTS_FILE))),
+  ));
 }

@@ -39,7 +39,7 @@ export const EVERYDAY_TOPICS: Lexicon<Topic> = [
     'incident',
     `police, cop~, sheriff, arrest+, charged, suspect~, sentenced, jailed, convicted, guilty, prison, robbery, burglary, theft, murder+, homicide, stabbing,
     shooting~, gunman, crash, crashes, collision, accident, derail{ed|ment}, blaze, firefighters, explosion, killed, injured, found dead, manhunt, true crime,
-    serial killer, bodycam, earthquake, floods, hurricane, wildfire~, policia, detenid{o|os|a}, accidente, incendio, asesinato`,
+    serial killer, bodycam, quake, landslide, earthquake, floods, hurricane, wildfire~, policia, detenid{o|os|a}, accidente, incendio, asesinato`,
   ],
   [
     'review',
@@ -47,7 +47,7 @@ export const EVERYDAY_TOPICS: Lexicon<Topic> = [
   ],
   [
     'interview',
-    `interview, interviews, podcast, in conversation, a conversation with, q & a, ama, iama, ask me anything, fireside chat, panel discussion, sits down with, entrevista`,
+    `interview, interviews, podcast, in conversation, a conversation with, q & a, iama, ask me anything, fireside chat, panel discussion, sits down with, entrevista`,
   ],
   [
     'opinion',
@@ -67,7 +67,7 @@ export const EVERYDAY_TOPICS: Lexicon<Topic> = [
   ],
   [
     'travel',
-    `travel, itinerary, things to do in, road trip, hiking, backpacking, national park~, walking tour, destinations, hotel~, airline~, tourist~, street food,
+    `travel, itinerary, things to do in, road trip, hiking, backpacking, national park~, walking tour, destinations, hotel~, tourist~, street food,
     restaurant~, vacation, viaje~, turismo`,
   ],
 ];

@@ -21,7 +21,7 @@ export const STRONG_HOOKS: Lexicon<Hook> = [
     {i|we} can't believe {|this|it}, caught on {camera|tape|video}, {did|said|does} this, looks like now, not clickbait,
     {it|} finally happened, we need to talk, plot twist, {and|} the internet {is losing it|can't handle it},
     no {vas a|podras|lo vas a} creer, no {creeras|imaginas}, lo que {paso|ocurrio|sucedio} despues, te sorprendera,
-    nadie te {dice|cuenta|dijo}, mira lo que, la verdadera razon`,
+    nadie te {dice|cuenta|dijo}, lo que nadie {sabe|vio|esperaba}, mira lo que, la verdadera razon`,
   ],
   [
     'oversells',
@@ -32,6 +32,9 @@ export const STRONG_HOOKS: Lexicon<Hook> = [
     bombshell, {best|worst|greatest|biggest} {|thing|video|day} ever, you'll ever {see|need|read|eat|hear},
     {broke|breaks|breaking|break} the internet, {goes|gone|going|went} viral, ridiculously, hilarious, hilariously,
     speechless, miracle {cure|pill|drug|food}, game {-|} changer, like never before, epic fail~, overpowered,
+    {and|} {it's|this is|the result is|the results are|the ending is|the reason is} {incredible|amazing|wild|crazy|epic|priceless|huge},
+    {and|} {people are|fans are|everyone is|the internet is} {going nuts|going crazy|going wild|obsessed|talking about {|it|this}},
+    {and|} {doctors|scientists|experts} {are|} {stunned|shocked|baffled|amazed}, {will|} {leave|have} you {in tears|speechless},
     increible~, impactante~, alucinante~, insolit{o|a|os|as}, escalofriante~, se {hizo|volvio|vuelve} viral`,
   ],
   [
@@ -39,9 +42,9 @@ export const STRONG_HOOKS: Lexicon<Hook> = [
     `obliterate+, annihilate+, humiliate+, eviscerate+, meltdown~, melts down, loses {it|his mind|her mind}, {lose|losing} their minds,
     freak+ out, goes off on, {claps|clapped} back, {rips|tears} into, {gets|got} {owned|wrecked|destroyed|roasted|schooled},
     unhinged, deranged, disgusting, disgraceful, sickening, despicable, pathetic, shameful, vile, outrageous,
-    idiot~, moron~, scum, scumbag~, traitor~, libtard~, snowflakes, woke, triggered, clueless, hypocrite~, lunatic~, liar~, thug~,
+    idiot~, moron~, scum, scumbag~, traitor~, libtard~, snowflakes, woke, clueless, hypocrite~, lunatic~, liar~, thug~,
     {make|makes} your blood boil, {you|} should be {furious|outraged|terrified|ashamed}, wake up {america|people|sheeple},
-    sheeple, deep state, cover {-|} up, coverup, fake news, witch hunt, rigged, hoax, exposed, busted, {is|are} lying to you,
+    sheeple, deep state, cover {-|} up, coverup, fake news, witch hunt, rigged, hoax, {is|are} lying to you,
     destroza, humilla, indignante, vergonzoso, estalla contra`,
   ],
   [
@@ -59,7 +62,8 @@ export const STRONG_HOOKS: Lexicon<Hook> = [
     `{will|that'll|to|guaranteed to} make you {cry|laugh|smile|feel|say|want|question|rethink|cringe|go},
     {will|that'll} {leave|have|make|give} you, {will|that'll} {make|melt|break|warm} your {heart|day},
     restore your faith {|in humanity}, {will|can} {understand|relate},
-    can {we|you} {guess|pass|spot|name|solve|find}, how well do you, we know your, only {a genius|geniuses|true fans},
+    can {we|you} {guess|pass|spot|name|solve|find}, how well do you, we {know|can guess|can predict|can tell} your,
+    we'll {guess|reveal|tell you}, only {a genius|geniuses|true fans},
     {you've|you have} been {doing|using|eating|making} {it|this|them|} wrong, you're doing {it|this} wrong,
     you {didn't|never|probably didn't|probably don't|may not|might not} {know|knew|notice|noticed}, too real`,
   ],
@@ -96,14 +100,21 @@ export const MILD_HOOKS: Lexicon<Hook> = [
     scandal, feud~, hypocrisy, lies, lied, corrupt, crooked, evil, stupid, dumb, ridiculous, insanity, disgrace, betrayed, betrayal,
     leftist~, radical left, libs, elites, propaganda, war on, ruined, ruining, sucks, garbage, scam, nightmare, chaos, panic, doomed,
     {is|are} {dead wrong|killing you|finished|cooked}, embarrassing, embarrasses, cringe,
+    exposed, triggered, busted, disgraced, false flag, new world order, globalist~, illuminati, mainstream media, comes clean,
     polemic{o|a}, escandalo, arremet{e|io}, furia, indignacion, fulmina`,
   ],
   [
     'urges',
-    `breaking {:|news|-}, just in :, urgent, {warning|alert} :, right now, immediately, asap, check {this|it} out,
+    `breaking {:|news|-}, just in :, urgent, {warning|alert|watch|look} :, right now, immediately, asap, check {this|it} out,
     you {need to|must|should never}, everyone {should|needs to|must}, ultima hora, urgente, atencion`,
   ],
 ];
+
+/** Plain uses of words that are hooks elsewhere. */
+export const PLAIN_USES = `exposed to, woke up, triggered {a|an|by}, {destroyed|ruined} {by|in}, lies {in|at|on|ahead|beneath|between},
+  {fire|blaze|wildfire|flood|storm|tornado|hurricane|quake|earthquake|explosion|blast|volcano} {destroys|destroyed|triggered|erupts|rips},
+  shock {absorber~|wave~}, {electric|septic|culture|thermal} shock, panic {attack~|disorder}, kernel panic, chaos {theory|engineering},
+  garbage {collection|collector~|disposal|truck~}, extreme {weather|heat|cold|poverty}, {present|past} perfect, explosive device~`;
 
 /** After a count, these make a numbered list. */
 export const LIST_NOUNS = `things, ways, reasons, times, signs, tips, tricks, facts, photos, pictures, pics, gifs, tweets, memes,

@@ -16,6 +16,7 @@ export const LASTING_TOPICS: Lexicon<Topic> = [
     noodles, dumplings, meatballs, pancakes, waffles, muffins, brownies, cheesecake, pudding, scones, focaccia, frittata, omelet{|te},
     marinade, vinaigrette, sauce, pesto, hummus, tacos, enchiladas, chickpea~, lentil~, tofu, garlic, ginger, spinach, zucchini, creamy, crispy,
     gluten {-|} free, dough, frosting, tart, cake, bread, chicken {thighs|breast~|wings}, shrimp, salmon, smoothie, dal, masala,
+    butter, cabbage, broccoli, cauliflower, aubergine, eggplant, parmesan, cinnamon, vanilla, glazed, pickled, spaghetti, pork, beans,
     receta~, al horno, ensalada, pollo, arroz, tortilla`,
   ],
   [
@@ -35,7 +36,7 @@ export const LASTING_TOPICS: Lexicon<Topic> = [
   [
     'research',
     `study, studies, research, researchers, scientists, paper, preprint, thesis, meta - analysis, systematic review, {clinical|randomized|randomised} trial~,
-    peer - reviewed, a survey of, empirical, evidence, findings, experiment~, dataset~, journal, proceedings, hypothesis, pdf, white paper,
+    peer - reviewed, a survey of, empirical, evidence, findings, experiment~, dataset~, journal, proceedings, hypothesis, white paper,
     estudio, investigadores, cientificos`,
   ],
   [

@@ -8,7 +8,7 @@ export const MOODS: Lexicon<Mood> = [
     bigotry, nazi~, fascist~, supremacist~, misogyn{y|ist}, homophob{ic|ia}, transphob{ic|ia}, antisemit{ic|ism}, antifa, maga, sjw~,
     liberals, conservatives, dems, commie~, illegals, illegal alien~, insult+, accuse+, blame+, smear+, harass{|ed|ing|ment},
     bull{y|ies|ied|ying}, brawl~, rant+, tantrum~, troll+, boycott+, corruption, treason, fraud, injustice, brutality, censorship,
-    fuck+, fucker~, shit, shitty, bullshit, bitch, bitches, asshole~, bastard~, douche, douchebag~, jerk~, pissed, damn, crap,
+    fuck+, fucker~, shit, shitty, bullshit, bitch, bitches, asshole~, bastard~, douche, douchebag~, jerk~, pissed,
     infuriating, annoying, irritat{e|ed|ing}, offended, entitled, loser~, coward~, disgust, disgusted, revenge, cheater~, screwed,
     odio, racista~, insult{o|os|a}, corrupcion, acusa, pelea, rabia`,
   ],

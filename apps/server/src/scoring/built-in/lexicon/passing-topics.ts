@@ -63,7 +63,7 @@ export const PASSING_TOPICS: Lexicon<Topic> = [
   ],
   [
     'joke',
-    `meme~, funny, comedy, comedian, sketch, skit~, parody, spoof, satire, joke~, pun~, lol, lmao, haha, hahaha, pov, mrw, mfw, be like, when {you|your}, me when,
+    `meme~, funny, comedy, comedian, sketch, skit~, parody, spoof, satire, joke~, pun~, lol, lmao, haha, hahaha, pov, mrw, mfw, be like, me when,
     relatable, shitpost, snl, stand {-|} up, viral, trending, fyp, foryou, foryoupage, shorts, ytshorts, shortsfeed, reels, tiktok~, sigma, skibidi, rizz, bro, humor, chiste~`,
   ],
   [

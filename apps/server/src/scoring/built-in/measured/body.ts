@@ -1,6 +1,6 @@
 import type { Preview } from '../../../preview/preview';
 import type { BodyTrait, Mood, Topic } from '../causes';
-import { basisOf } from '../length';
+import { hasWholeBody } from '../length';
 import { ramp } from '../shares';
 import { createPhraseFinder, type Match } from '../text/phrases';
 import { tokenize } from '../text/tokens';
@@ -46,7 +46,7 @@ function themesOf<Kind>(found: Match<Kind>[], mostWeight: number): Theme<Kind>[]
 }
 
 export function readBody(preview: Preview, wordingJudged: boolean): Body {
-  if (basisOf(preview) !== 'full_text') return { traits: [], topics: [], moods: [] };
+  if (!hasWholeBody(preview)) return { traits: [], topics: [], moods: [] };
   const { text = '', words = 0, structure } = preview;
   const sample = tokenize(text.slice(0, SAMPLE_LENGTH));
   const readable = wordingJudged ? sample : [];

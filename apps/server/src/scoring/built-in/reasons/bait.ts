@@ -3,7 +3,7 @@ import { oneLine, withEvidence } from './phrasing';
 
 const PLAIN_UP_TO = 15;
 const BAIT_FROM = 36;
-/** A hook that accounts for less of Bait than this is not the main reason for it. */
+/** A mark or emoji that accounts for less of Bait than this is not the main reason for it. */
 const MAIN_SHARE = 0.2;
 const MOST_PHRASES = 6;
 
@@ -16,23 +16,28 @@ const CLAIMS: Record<Hook, string> = {
   list: 'teases with a numbered list',
   question: 'leaves a question hanging',
   shouts: 'shouts in capitals',
-  punctuation: 'shouts with exclamation marks',
+  punctuation: 'uses loud punctuation',
   emoji: 'hypes with emoji',
 };
 
-function hooksOf({ causes }: Judgement): Cause<Hook>[] {
-  return causes.bait.filter((cause): cause is Cause<Hook> => cause.kind !== 'wording');
-}
-
-function luringWords({ causes }: Judgement): string[] {
-  return causes.bait.find(({ kind, points }) => kind === 'wording' && points > 0)?.quotes ?? [];
-}
-
 const wordsOf = ({ quotes }: Cause<Hook>) => quotes.filter((text) => /\p{L}/u.test(text));
 
+/** A hook with words to quote tells a reader more, so it counts double. */
+function hooksOf({ causes }: Judgement): Cause<Hook>[] {
+  const hooks = causes.bait.filter((cause): cause is Cause<Hook> => cause.kind !== 'wording');
+  const weightOf = (hook: Cause<Hook>) => hook.points * (wordsOf(hook).length > 0 ? 2 : 1);
+  return hooks.sort((a, b) => weightOf(b) - weightOf(a));
+}
+
+/** One word alone is as likely to be chance. */
+function luringWords({ causes }: Judgement): string[] {
+  const cause = causes.bait.find(({ kind, points }) => kind === 'wording' && points > 0);
+  return cause && cause.quotes.length > 1 ? cause.quotes : [];
+}
+
 function claimOf(hook: Cause<Hook>): string {
-  const trailsOff = hook.kind === 'withholds' && wordsOf(hook).length === 0;
-  return trailsOff ? 'trails off before the point' : CLAIMS[hook.kind];
+  if (hook.kind !== 'withholds' || wordsOf(hook).length > 0) return CLAIMS[hook.kind];
+  return hook.quotes.length > 0 ? 'trails off before the point' : 'hints at more than it tells';
 }
 
 function lightTouch(hook: Cause<Hook>): string[] {
@@ -46,9 +51,9 @@ function lightTouch(hook: Cause<Hook>): string[] {
 function drafts(judgement: Judgement): string[] {
   const { bait, wordingJudged } = judgement;
   const [hook] = hooksOf(judgement);
-  if (hook && bait < BAIT_FROM) return lightTouch(hook);
-  if (hook) {
-    const isMain = !wordingJudged || hook.points >= MAIN_SHARE * bait;
+  if (hook?.quotes.length && bait < BAIT_FROM) return lightTouch(hook);
+  if (hook && bait >= BAIT_FROM) {
+    const isMain = !wordingJudged || wordsOf(hook).length > 0 || hook.points >= MAIN_SHARE * bait;
     const claim = isMain ? claimOf(hook) : `worded to pull, and ${claimOf(hook)}`;
     return withEvidence(claim, wordsOf(hook));
   }

@@ -2,10 +2,11 @@ import type { SourceType } from '@forelook/contract';
 import type { Preview } from '../../../preview/preview';
 import type { Cause, Distraction, Judgement, Mood } from '../causes';
 import { isWatched, minutesOf } from '../length';
-import { oneLine, withEvidence } from './phrasing';
+import { keyWords, oneLine, withEvidence } from './phrasing';
 
 const CALM_UP_TO = 20;
 const LOW_UP_TO = 35;
+const DEMANDING_FROM_VALUE = 65;
 const NOTABLE_POINTS = 4;
 /** Of the Cost that time does not account for: little enough to call calm, and enough to warn of. */
 const UNEXPLAINED = { calm: 13, heavy: 22 };
@@ -50,7 +51,7 @@ function lengthOf(preview: Preview, timePoints: number): string {
   return `${minutes ? spanOf(minutes) : GUESSES.find(([from]) => timePoints >= from)?.[1]} ${noun}`;
 }
 
-function drafts(preview: Preview, { cost, causes, wordingJudged }: Judgement): string[] {
+function drafts(preview: Preview, { value, cost, causes, wordingJudged }: Judgement): string[] {
   const timePoints = causes.cost.find(({ kind }) => kind === 'time')?.points ?? 0;
   const length = lengthOf(preview, timePoints);
   const strain = causes.cost.find(
@@ -58,13 +59,14 @@ function drafts(preview: Preview, { cost, causes, wordingJudged }: Judgement): s
       cause.kind !== 'time' && cause.points >= NOTABLE_POINTS,
   );
   if (strain && cost > CALM_UP_TO)
-    return withEvidence(length + STRAINS[strain.kind], strain.quotes);
+    return withEvidence(length + STRAINS[strain.kind], keyWords(strain.quotes));
   if (strain || !wordingJudged) return [length];
 
   const unexplained = (100 * (cost - timePoints)) / (100 - timePoints);
   if (unexplained <= UNEXPLAINED.calm) return [`${length}, calm in tone`];
-  const isHeavy = cost > LOW_UP_TO && unexplained >= UNEXPLAINED.heavy;
-  return [isHeavy ? `${length} that may weigh on mood or focus` : length];
+  if (cost <= LOW_UP_TO || unexplained < UNEXPLAINED.heavy) return [length];
+  if (value >= DEMANDING_FROM_VALUE) return [`${length} that takes concentration`];
+  return [timePoints > 0.75 * cost ? length : `${length} that may weigh on mood or focus`];
 }
 
 export function costReason(preview: Preview, judgement: Judgement): string {

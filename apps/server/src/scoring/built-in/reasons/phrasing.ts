@@ -1,5 +1,6 @@
-import { MAX_REASON_LENGTH, truncate } from '@forelook/contract';
+import { foldForSearch, MAX_REASON_LENGTH, truncate } from '@forelook/contract';
 import type { Judgement } from '../causes';
+import { STOP_WORDS } from '../lexicon/function-words';
 
 /** About what fits on a line of a phone. */
 const LINE_LENGTH = 64;
@@ -16,6 +17,16 @@ export function quoted(quotes: string[], most: number): string {
     .slice(0, most)
     .map((text) => `“${text}”`)
     .join(', ');
+}
+
+/** “The science of” says its subject as “science”, and “How to” has none to quote. */
+export function keyWords(quotes: string[]): string[] {
+  const isTelling = (word: string) => !STOP_WORDS.has(foldForSearch(word).replace("'", ''));
+  return quotes
+    .map((text) => text.split(/\s+/))
+    .map((words) => words.slice(words.findIndex(isTelling), words.findLastIndex(isTelling) + 1))
+    .map((words) => words.join(' '))
+    .filter(Boolean);
 }
 
 /** The claim with two quotes, then with one. */

@@ -5,7 +5,7 @@ import type { SiteKind } from '../lexicon/sites';
 export type Subject = [claim: string, from: number, to: number];
 
 export const TOPIC_SUBJECTS: Record<Topic, Subject> = {
-  how_to: ['a practical guide', 45, 100],
+  how_to: ['a practical how-to', 45, 100],
   recipe: ['cooking know-how', 48, 100],
   lesson: ['a lesson or talk to learn from', 52, 100],
   explainer: ['an explainer to learn from', 52, 100],

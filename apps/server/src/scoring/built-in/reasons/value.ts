@@ -1,27 +1,17 @@
-import type { SourceType } from '@forelook/contract';
 import type { Preview } from '../../../preview/preview';
 import type { BodyTrait, Cause, Judgement, Topic } from '../causes';
 import { siteKindOf } from '../lexicon/sites';
-import { oneLine, quoted, withEvidence } from './phrasing';
+import { keyWords, oneLine, withEvidence } from './phrasing';
 import { SITE_SUBJECTS, TOPIC_SUBJECTS, type Subject } from './subjects';
 
 const OUTLOOKS: [from: number, outlook: string][] = [
-  [65, 'looks substantial'],
-  [45, 'looks fairly informative'],
-  [25, 'looks like a passing interest'],
-  [0, 'shows little to learn or use'],
+  [65, 'clear signs of something to learn or use'],
+  [45, 'some signs of substance'],
+  [25, 'few signs of anything lasting'],
+  [0, 'little sign of anything to learn or use'],
 ];
 const SOME_VALUE_FROM = 45;
 const NOTABLE_POINTS = 2.5;
-
-const FORMATS: Record<SourceType, string> = {
-  article: 'a web page',
-  other: 'a document',
-  video: 'a video',
-  short: 'a short clip',
-  social: 'a post',
-  image: 'an image',
-};
 
 function roughly(words = 0): string {
   return Number(words.toPrecision(2)).toLocaleString('en');
@@ -50,15 +40,14 @@ function agrees({ points }: Cause<string>, value: number): boolean {
 function subjectOf({ title, host }: Preview, { value, causes }: Judgement) {
   const fits = ([, from, to]: Subject) => value >= from && value <= to;
   const topics = causes.value.filter(isTopic).filter(({ kind }) => fits(TOPIC_SUBJECTS[kind]));
-  // One word outside the title is too little to name an item by. A declared topic has no quotes.
-  const topic =
-    topics.find(({ quotes }) => quotes.every((text) => title.includes(text))) ??
-    topics.find(({ quotes }) => quotes.length > 1);
-  if (topic) return { claim: TOPIC_SUBJECTS[topic.kind][0], quotes: topic.quotes };
-
+  // A declared topic has no quotes. One word outside the title is too little to name an item by.
+  const stated = topics.find(({ quotes }) => quotes.every((text) => title.includes(text)));
+  const topic = stated ?? topics.find(({ quotes }) => quotes.length > 1);
   const siteKind = siteKindOf(host ?? '');
   const site = siteKind && SITE_SUBJECTS[siteKind];
-  return site && fits(site) ? { claim: site[0], quotes: [] } : undefined;
+  const siteSaysMore = !topic || (!stated && siteKind !== 'news');
+  if (site && fits(site) && siteSaysMore) return { claim: site[0], quotes: [] };
+  return topic && { claim: TOPIC_SUBJECTS[topic.kind][0], quotes: keyWords(topic.quotes) };
 }
 
 function drafts(preview: Preview, judgement: Judgement): string[] {
@@ -66,20 +55,29 @@ function drafts(preview: Preview, judgement: Judgement): string[] {
   const agreeing = causes.value.filter((cause) => agrees(cause, value));
   const traits = agreeing.filter(isTrait).map(({ kind }) => TRAITS[kind](preview));
   const subject = subjectOf(preview, judgement);
-  const name = subject?.claim ?? FORMATS[preview.sourceType];
 
   if (traits.length > 0) {
-    return [2, 1].map((most) => `${name} with ${traits.slice(0, most).join(' and ')}`);
+    const verdict = value >= SOME_VALUE_FROM ? 'has substance:' : 'short on substance:';
+    const lead = subject ? `${subject.claim}, with` : verdict;
+    return [2, 1].map((most) => `${lead} ${traits.slice(0, most).join(' and ')}`);
   }
   if (subject) return withEvidence(subject.claim, subject.quotes);
-  if (!wordingJudged) return [`${name} with no English or Spanish to go on`];
+  if (!wordingJudged) return ['no English or Spanish, so rated by format'];
+  const isBrief = preview.sourceType === 'short' || preview.sourceType === 'social';
+  const isOnUsefulTopic = causes.value
+    .filter(isTopic)
+    .some(({ kind, points }) => TOPIC_SUBJECTS[kind][2] === 100 && points >= NOTABLE_POINTS);
+  if (isBrief && isOnUsefulTopic && value >= 30 && value < SOME_VALUE_FROM) {
+    return ['a useful topic, but too brief to teach much'];
+  }
   if (preview.sourceType === 'short' && value < SOME_VALUE_FROM) {
     return ['a short clip, too brief to leave you much'];
   }
 
-  const outlook = OUTLOOKS.find(([from]) => value >= from)?.[1];
-  const words = quoted(agreeing.find(({ kind }) => kind === 'wording')?.quotes ?? [], 2);
-  return [words ? `${outlook}, going by ${words}` : `${name} that ${outlook}`];
+  const words = agreeing.find(({ kind }) => kind === 'wording')?.quotes ?? [];
+  if (words.length > 1 && value >= 55) return withEvidence('a subject with substance', words);
+  if (words.length > 1 && value < 30) return withEvidence('a lightweight subject', words);
+  return [`shows ${OUTLOOKS.find(([from]) => value >= from)?.[1]}`];
 }
 
 export function valueReason(preview: Preview, judgement: Judgement): string {

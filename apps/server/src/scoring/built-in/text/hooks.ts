@@ -1,5 +1,12 @@
 import type { Hook } from '../causes';
-import { COUNTED_UNITS, LIST_NOUNS, LOUD_EMOJI, MILD_HOOKS, STRONG_HOOKS } from '../lexicon/hooks';
+import {
+  COUNTED_UNITS,
+  LIST_NOUNS,
+  LOUD_EMOJI,
+  MILD_HOOKS,
+  PLAIN_USES,
+  STRONG_HOOKS,
+} from '../lexicon/hooks';
 import { createPhraseFinder, listPhrases, type Match } from './phrases';
 import { isWord, type Token } from './tokens';
 import type { Vocabulary } from './vocabulary';
@@ -10,18 +17,22 @@ export interface HookMatch extends Match<Hook> {
 
 const findStrong = createPhraseFinder(STRONG_HOOKS);
 const findMild = createPhraseFinder(MILD_HOOKS);
+const findPlainUses = createPhraseFinder([['plain', PLAIN_USES]]);
 const listNouns = new Set(listPhrases(LIST_NOUNS));
 const countedUnits = new Set(listPhrases(COUNTED_UNITS));
 
 const MARK_HOOKS: Record<string, Hook> = { '!': 'punctuation', '?': 'question', '…': 'withholds' };
 /** Shorter unknown words in capitals are taken for acronyms. */
 const SHOUT_FROM_LETTERS = 7;
+/** Alone, other words of three letters are too, as WHO and RAM are. */
+const SHORT_SHOUT = /^(all|big|but|his|her|new|not|now|omg|one|out|too|way|why|wow|wtf|you)$/;
 
 export function findPhraseHooks(tokens: Token[]): HookMatch[] {
+  const plain = new Set(findPlainUses(tokens).flatMap((match) => match.tokens));
   return [
     ...findStrong(tokens).map((match) => ({ ...match, strong: true })),
     ...findMild(tokens).map((match) => ({ ...match, strong: false })),
-  ];
+  ].filter((match) => !match.tokens.every((token) => plain.has(token)));
 }
 
 export function findSymbolHooks(tokens: Token[]): HookMatch[] {
@@ -39,12 +50,12 @@ export function findSymbolHooks(tokens: Token[]): HookMatch[] {
 }
 
 export function findShouts(tokens: Token[], vocabulary: Vocabulary): HookMatch[] {
-  return tokens
+  const isOrdinary = ({ key }: Token) => vocabulary.isOrdinary(key);
+  const shouted = tokens
     .filter(({ text }) => /^\p{Lu}[\p{Lu}'’]{2,}$/u.test(text))
-    .map((token): HookMatch => {
-      return { kind: 'shouts', tokens: [token], strong: vocabulary.isOrdinary(token.key) };
-    })
-    .filter(({ strong, tokens }) => strong || tokens[0]!.text.length >= SHOUT_FROM_LETTERS);
+    .filter((token) => isOrdinary(token) || token.text.length >= SHOUT_FROM_LETTERS);
+  if (shouted.every(({ key }) => key.length <= 3 && !SHORT_SHOUT.test(key))) return [];
+  return shouted.map((token) => ({ kind: 'shouts', tokens: [token], strong: isOrdinary(token) }));
 }
 
 /** A count before a list noun, or one that opens the title and is soon followed by a plural. */

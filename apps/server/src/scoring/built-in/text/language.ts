@@ -21,5 +21,5 @@ function strangeness({ key, text }: Token, vocabulary: Vocabulary): number {
 
 /** Goes by script and by how many of the words are known, as detectors misread short titles. */
 export function isUnlearnedLanguage(words: Token[], vocabulary: Vocabulary): boolean {
-  return words.reduce((sum, word) => sum + strangeness(word, vocabulary), 0) > 1.5;
+  return words.reduce((sum, word) => sum + strangeness(word, vocabulary), 0) > 1.25;
 }

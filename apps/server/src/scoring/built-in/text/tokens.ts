@@ -10,6 +10,7 @@ export interface Token {
 
 const TOKEN =
   /(\d+(?:[.,]\d+)*(?![\p{L}\p{N}]))|([\p{L}\p{N}][\p{L}\p{M}\p{N}\p{Cf}]*(?:['’‘`´]\p{L}+)*)|(\p{Extended_Pictographic})|\.{2,}|[\p{P}\p{Sc}\p{Sm}]/gu;
+const LINK = /https?:\/\/\S*[\w/]/gi;
 const PLAIN_WORD = /^\w+$/;
 const MARK_KEYS: Record<string, string> = {
   '‘': '"',
@@ -40,7 +41,8 @@ function numberKey(text: string): string {
 }
 
 export function tokenize(source: string): Token[] {
-  return Array.from(source.matchAll(TOKEN), (match): Token => {
+  const withoutLinks = source.replace(LINK, (link) => ' '.repeat(link.length));
+  return Array.from(withoutLinks.matchAll(TOKEN), (match): Token => {
     const [text, number, word, emoji] = match;
     const start = match.index;
     if (word) return { kind: 'word', key: wordKey(text), text, start };
@@ -49,12 +51,6 @@ export function tokenize(source: string): Token[] {
     const key = text.startsWith('..') ? '…' : (MARK_KEYS[text] ?? text);
     return { kind: 'mark', key, text, start };
   });
-}
-
-/** The stretch of `source` from the first of these tokens to the last. */
-export function quote(source: string, tokens: Token[]): string {
-  const [first, last] = [tokens[0], tokens.at(-1)];
-  return first && last ? source.slice(first.start, last.start + last.text.length) : '';
 }
 
 export const isWord = (token: Token) => token.kind === 'word';

@@ -64,7 +64,7 @@ export function withoutWords({ title, hooks }: Wording): Wording {
 }
 
 export function readWording(preview: Preview, vocabulary: Vocabulary): Wording {
-  const tokens = tokenize(preview.title.slice(0, 4 * MAX_TITLE_LENGTH));
+  const tokens = tokenize(preview.title.slice(0, 2 * MAX_TITLE_LENGTH));
   const lures = [...findPhraseHooks(tokens), ...findSymbolHooks(tokens)];
   const taken = new Set(lures.flatMap((hook) => hook.tokens));
   const plain = trimMarks(tokens.filter((token) => !taken.has(token)));
