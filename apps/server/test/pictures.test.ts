@@ -30,6 +30,9 @@ describe('an image check', () => {
       thumbnailUrl: null,
     });
     expect((await send()).body).toEqual(body);
+    const withId = imageForm(JPEG);
+    withId.append('id', 'shot');
+    expect((await user.post('/checks/image', withId)).body).toEqual(body);
     expect(scoreImage).toHaveBeenCalledExactlyOnceWith(JPEG, expect.any(AbortSignal));
     expect(await user.used()).toBe(1);
     expect((await server.database.dump()) + server.logs.join()).not.toMatch(/quokka|71756f6b6b61/);

@@ -30,7 +30,7 @@ import { ThumbnailsService } from './thumbnails.service';
 const BYTES = { type: 'string', format: 'binary' };
 const UPLOAD_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 4, fieldSize: 1024 };
 const NO_FILE = 'Send the image as a file in multipart/form-data.';
-const imageQuerySchema = checkRequestSchema.pick({ id: true });
+const imageIdSchema = checkRequestSchema.pick({ id: true });
 
 @Controller('checks')
 export class ChecksController {
@@ -58,13 +58,18 @@ export class ChecksController {
   @Answers(checkReplySchema)
   checkImage(
     @CurrentUser() user: User,
-    @Query({ schema: imageQuerySchema }) { id }: Pick<CheckRequest, 'id'>,
+    @Query({ schema: imageIdSchema }) query: Pick<CheckRequest, 'id'>,
+    @Body({ schema: imageIdSchema.optional() }) form: Pick<CheckRequest, 'id'> | undefined,
     @UploadedFiles() files: { buffer: Buffer }[] | undefined,
     @CallerGone() callerGone: AbortSignal,
   ): Promise<CheckReply> {
     const file = files?.[0];
     if (!file) throw new ApiError('invalid_request', { message: NO_FILE });
-    return this.checks.checkImage(user, { id, image: file.buffer }, callerGone);
+    return this.checks.checkImage(
+      user,
+      { id: query.id ?? form?.id, image: file.buffer },
+      callerGone,
+    );
   }
 
   @Post(':id/cancel')
