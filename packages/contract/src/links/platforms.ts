@@ -136,6 +136,8 @@ const PLATFORMS: Platform[] = [
     hosts: ['pinterest.com', 'pin.it'],
     item: /\/pin\/([\w-]+)/,
   },
+  { name: 'Rumble', sourceType: 'video', hosts: ['rumble.com'] },
+  { name: 'Bilibili', sourceType: 'video', hosts: ['bilibili.com'] },
   { name: 'Tumblr', sourceType: 'social', hosts: ['tumblr.com'], shareParams: ['source'] },
 ];
 
