@@ -49,11 +49,11 @@ function quieted(lead: string): string {
   return /[\p{Ll}!]/u.test(lead) ? lead : lead.toLowerCase();
 }
 
-/** A word or two can be a whole thumbnail, but without a hook they are just a sign or a logo. */
+/** A word or two can fill a thumbnail, but with no hook or subject they are a sign or a logo. */
 function saysEnough({ lead, rest, large }: Layout, { causes }: Judgement): boolean {
   const hasHook = causes.bait.some(({ kind }) => kind !== 'shouts' && kind !== 'wording');
-  const leadWords = countRealWords(lead);
-  if (large && leadWords >= (hasHook ? 1 : 3)) return true;
+  const hasSubject = causes.value.some(({ kind }) => kind !== 'site' && kind !== 'wording');
+  if (large && countRealWords(lead) >= (hasHook ? 1 : hasSubject ? 2 : 3)) return true;
   const phrases = [lead, ...rest.split('\n')].filter((passage) => countRealWords(passage) >= 3);
   return countRealWords(phrases.join(' ')) >= 5;
 }

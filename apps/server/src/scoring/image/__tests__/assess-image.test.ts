@@ -57,6 +57,12 @@ describe('the assessment', () => {
     expect(() => assessImage(image([], { illegible: true }))).toThrow(/language/);
   });
 
+  it('judges two large words only if they say what the item is', () => {
+    const judge = (text) => assessImage(image([line(text, 0.1, 0.12)], { pictorial: true }));
+    expect(judge('WORST PRANK').value).toBeLessThan(25);
+    expect(() => judge('MILL LANE')).toThrow(/too little text/);
+  });
+
   it('does not judge a screen of labels', () => {
     const labels = ['Mail', 'Photos', 'Camera', 'Maps', 'Clock', 'Weather', 'Notes'];
     const lines = labels.map((label, row) => line(label, row / 8));
