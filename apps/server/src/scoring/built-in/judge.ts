@@ -13,6 +13,7 @@ import { dot, siteFeatures, topicFeatures } from './learned/features';
 import { gatherEvidence, poseQuestions } from './learned/inputs';
 import { allHookFeatures, pullsOf } from './learned/pull';
 import { shippedWeights, type Weights } from './learned/weights';
+import { bareValue } from './measured/bare';
 import { readBody } from './measured/body';
 import { declaredValue } from './measured/declared';
 import { feedShare, pageDistractions } from './measured/focus';
@@ -58,6 +59,7 @@ export function judgePreview(preview: Preview, weights: Weights = shippedWeights
   const promised = 100 * learned('value');
   const found: Cause<CauseKinds['value']>[] = [
     ...declaredValue(preview, promised).map(([kind, points]) => cause(kind, points)),
+    cause('thin', bareValue(preview, promised)),
     ...body.traits.map(([kind, points]) => cause(kind, points)),
     ...body.topics.map(({ kind, weight, matches }) => {
       const points = 100 * weight * dot(topicFeatures(kind), linear.value);

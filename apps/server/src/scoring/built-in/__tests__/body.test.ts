@@ -81,3 +81,21 @@ test('a review is not taken for the product that it declares', () => {
   expect(assess({ title, declaredTypes: ['Product', 'NewsArticle'] }).value).toBe(plain);
   expect(assess({ title, declaredTypes: ['Product'] }).value).toBeLessThan(plain);
 });
+
+test('a page with next to nothing on it is not rated by its title', () => {
+  const page = {
+    sourceType: 'article',
+    title: 'A guide to calculus',
+    text: 'Coming soon.',
+    words: 2,
+  };
+  const { value, reasons } = assessPreview(page);
+  expect(value).toBeLessThan(45);
+  expect(reasons.value).toContain('only about 2 words');
+  expect(assessPreview({ ...page, paywalled: true }).value).toBeGreaterThan(60);
+});
+
+test('one stray word does not name the subject of a grim story', () => {
+  const title = 'Dozens killed in airstrike on market';
+  expect(assessPreview({ sourceType: 'article', title }).reasons.value).toMatch(/news/i);
+});

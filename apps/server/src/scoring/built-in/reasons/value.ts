@@ -43,6 +43,11 @@ function subjectOf({ title, host }: Preview, { value, causes }: Judgement) {
   // A declared topic has no quotes. One word outside the title is too little to name an item by.
   const stated = topics.find(({ quotes }) => quotes.every((text) => title.includes(text)));
   const topic = stated ?? topics.find(({ quotes }) => quotes.length > 1);
+  // In a grim story, one word such as “market” is where it happened, not what it is about.
+  const grim = causes.cost.find(({ kind }) => kind === 'distress')?.quotes ?? [];
+  const isStray =
+    topic?.quotes.length === 1 && grim.filter((text) => title.includes(text)).length > 1;
+  if (isStray && fits(TOPIC_SUBJECTS.news)) return { claim: TOPIC_SUBJECTS.news[0], quotes: [] };
   const siteKind = siteKindOf(host ?? '');
   const site = siteKind && SITE_SUBJECTS[siteKind];
   const siteSaysMore = !topic || (!stated && siteKind !== 'news');
@@ -75,8 +80,8 @@ function drafts(preview: Preview, judgement: Judgement): string[] {
   }
 
   const words = agreeing.find(({ kind }) => kind === 'wording')?.quotes ?? [];
-  if (words.length > 1 && value >= 55) return withEvidence('a subject with substance', words);
-  if (words.length > 1 && value < 30) return withEvidence('a lightweight subject', words);
+  if (words.length > 1 && value >= 55) return withEvidence('words common in useful items', words);
+  if (words.length > 1 && value < 30) return withEvidence('words common in idle items', words);
   return [`shows ${OUTLOOKS.find(([from]) => value >= from)?.[1]}`];
 }
 
