@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     launchOptions,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
     locale: 'en-US',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',

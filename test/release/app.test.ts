@@ -19,6 +19,10 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(sources.filter((source) => TOOLING_PATH.test(source))).toEqual([]);
   });
 
+  test('holds the compiled styles', () => {
+    expect(readFileSync(bundles[platform], 'utf8').includes('"bg-scrim":{')).toBe(true);
+  });
+
   test('uses the real store and keychain, and holds no trace of a stand-in', () => {
     const code = readFileSync(bundles[platform], 'utf8');
 
