@@ -13,7 +13,7 @@ export interface Sample {
   picture?: { url: string; drawing: Drawing };
 }
 
-export interface ScorableSample extends Sample {
+interface ScorableSample extends Sample {
   title: string;
   page: string;
 }

@@ -5,8 +5,6 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 const KEPT_LINES = 200;
 
 /** Runs a server's entry point as a child process, and waits for it to log its address. */
