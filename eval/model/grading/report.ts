@@ -1,7 +1,7 @@
 import { scoreOf } from '@forelook/contract';
 import { compareVerdicts, correlate, VERDICTS, type Outcome } from './metrics';
 
-export const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
+const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
 
 export function printTable(heading: string, rows: (string | number)[][]): void {
   const lines = rows.map(([name, ...cells]) =>

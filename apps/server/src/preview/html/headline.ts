@@ -106,7 +106,7 @@ function withoutLastParts(title: string, dashesToo: boolean): string {
   return cut?.head ?? title;
 }
 
-export interface Headline {
+interface Headline {
   text: string;
   /** The page gives no title but the site's own name. */
   isSiteName: boolean;

@@ -7,7 +7,7 @@ const LINE_LENGTH = 64;
 const LONGEST_QUOTE = 40;
 
 /** Up to `most` whole quotes, in quotation marks. Long ones are left out, never cut. */
-export function quoted(quotes: string[], most: number): string {
+function quoted(quotes: string[], most: number): string {
   const tidy = quotes
     .map((text) => text.replace(/\s+/g, ' '))
     .filter((text) => text.length <= LONGEST_QUOTE);
