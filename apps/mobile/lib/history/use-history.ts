@@ -29,7 +29,7 @@ interface History {
 
 /** A shorter list may not scroll, and so would never ask for more by itself. */
 const SCREENFUL = 20;
-const TYPING_PAUSE_MS = 250;
+const TYPING_PAUSE_MS = 150;
 
 export function useHistory({ filter, query, withinMinutes }: HistoryOptions): History {
   const { api, cache, sync } = useUser();

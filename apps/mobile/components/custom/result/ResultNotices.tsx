@@ -1,24 +1,16 @@
 import type { ScoredCheck } from '@forelook/contract';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
-import { formatAge } from '@/lib/format/time';
 import { useDaysLeft } from '@/lib/history/use-days-left';
 import { useTrackRecord } from '@/lib/reflections/use-track-record';
 
-export function ResultNotices({ check, repeat }: { check: ScoredCheck; repeat: boolean }) {
+export function ResultNotices({ check }: { check: ScoredCheck }) {
   const { t } = useTranslation();
   const record = useTrackRecord(check);
   const daysLeft = useDaysLeft(check);
   const mostlyRegretted = record !== null && record.regrets * 2 >= record.total;
   return (
     <>
-      {repeat && (
-        <Notice
-          testID="result-repeat"
-          icon="history"
-          text={t('result.repeat', { age: formatAge(check.createdAt) })}
-        />
-      )}
       {record && (
         <Notice
           testID="result-track-record"

@@ -5,8 +5,10 @@ import type { ScreenProps } from '@/app/routes';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
 import { Body, Column, Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { formatAge } from '@/lib/format/time';
 import { useCheck } from '@/lib/history/use-check';
 import { ReflectionCard } from '../reflection/ReflectionCard';
 import { ScoreDial } from '../score/ScoreDial';
@@ -47,7 +49,13 @@ export function ResultScreen({ route: { params } }: ScreenProps<'Result'>) {
           <ResultHero check={check} />
           <Column className="gap-3 pb-5 pt-4">
             <ScoreDial score={check.score} settled={params.arrival === 'scored'} testID="result" />
-            <ResultNotices check={check} repeat={params.arrival === 'repeat'} />
+            {params.arrival === 'repeat' && (
+              <Notice
+                testID="result-repeat"
+                icon="history"
+                text={t('result.repeat', { age: formatAge(check.createdAt) })}
+              />
+            )}
             <Card>
               <SignalBars signals={check} reasons={check.reasons} testID="result" />
               <View className="flex-row items-center gap-2 border-t border-edge pt-3">
@@ -57,6 +65,7 @@ export function ResultScreen({ route: { params } }: ScreenProps<'Result'>) {
                 </Text>
               </View>
             </Card>
+            <ResultNotices check={check} />
             {check.gist !== null && <Gist text={check.gist} />}
             {check.reflection && <ReflectionCard reflection={check.reflection} />}
             <Evidence check={check} />
