@@ -43,7 +43,7 @@ export async function startLoopbackWeb(initial: Record<string, LoopbackPage> = {
 }
 
 /** Leads every address to one loopback port, without TLS. */
-function loopbackNetwork(port: number): Network {
+export function loopbackNetwork(port: number): Network {
   return {
     resolve: async () => [PUBLIC_ADDRESS],
     async dial() {
