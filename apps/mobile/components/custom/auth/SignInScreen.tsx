@@ -14,20 +14,25 @@ export function SignInScreen() {
 
   return (
     <Screen testID="sign-in">
-      <Body className="justify-center gap-4 pt-6">
-        <View className="items-center">
-          <Glow color="accent" size={300} />
-          <Mark size={96} />
+      <Body className="pb-0">
+        <View className="grow justify-center gap-4 pt-6">
+          <View className="items-center">
+            <Glow color="accent" size={300} />
+            <Mark size={96} />
+          </View>
+          {sent ? (
+            <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
+          ) : (
+            <EmailStep
+              email={email}
+              onSent={(address) => setStep({ email: address, sent: true })}
+            />
+          )}
         </View>
-        {sent ? (
-          <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
-        ) : (
-          <EmailStep email={email} onSent={(address) => setStep({ email: address, sent: true })} />
-        )}
+        <Footer>
+          <LegalLinks />
+        </Footer>
       </Body>
-      <Footer>
-        <LegalLinks />
-      </Footer>
     </Screen>
   );
 }

@@ -65,14 +65,14 @@ export function OnboardingScreen() {
       <Body>
         <GestureDetector gesture={swipe} touchAction="pan-y">
           <View collapsable={false} className="grow">
-            <View className="grow justify-center py-5">
-              <Picture />
-            </View>
-            <View aria-live="polite" collapsable={false} className="gap-2">
+            <View aria-live="polite" collapsable={false} className="gap-2 pt-6">
               <Heading variant="title" className="text-3xl">
                 {t(`onboarding.${name}.title`)}
               </Heading>
-              <Text className="min-h-[69px]">{t(`onboarding.${name}.text`)}</Text>
+              <Text>{t(`onboarding.${name}.text`)}</Text>
+            </View>
+            <View className="grow justify-center py-5">
+              <Picture />
             </View>
           </View>
         </GestureDetector>

@@ -31,7 +31,9 @@ export function ArithmeticSheet({ route: { params: signals } }: ScreenProps<'Ari
           <View key={signal} accessible className="flex-row items-center gap-3 py-3">
             <View className="flex-1">
               <Text variant="label">{t(`signal.${signal}`)}</Text>
-              <Text variant="detail">{t(`arithmetic.${signal}`, { level: signals[signal] })}</Text>
+              <Text variant="detail" scale="control">
+                {t(`arithmetic.${signal}`, { level: signals[signal] })}
+              </Text>
             </View>
             <Text testID={`arithmetic-${signal}`} variant="heading">
               {t('arithmetic.points', { points: parts[signal] })}
