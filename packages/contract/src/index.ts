@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './billing';
 export * from './check';
+export * from './clamp';
 export * from './errors';
 export * from './fields';
 export * from './goal';

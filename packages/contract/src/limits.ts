@@ -14,6 +14,7 @@ export const CHECK_TIMEOUT_MS = 25_000;
 
 export const MAX_URL_LENGTH = 2048;
 export const MAX_TITLE_LENGTH = 300;
+export const MAX_AUTHOR_LENGTH = 100;
 export const MAX_REASON_LENGTH = 120;
 export const MAX_GIST_LENGTH = 420;
 export const MAX_NOTE_LENGTH = 280;

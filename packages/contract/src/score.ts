@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clamp } from './clamp';
 
 export const SIGNALS = ['value', 'bait', 'cost'] as const;
 export type Signal = (typeof SIGNALS)[number];
@@ -12,7 +13,7 @@ export const WORTH_IT_FROM = 70;
 export const LOW_SCORE_BELOW = 40;
 
 export function clampSignal(level: number): number {
-  return Math.round(Math.min(100, Math.max(0, level)));
+  return Math.round(clamp(level, 0, 100));
 }
 
 /** The points that each signal adds to the score. */

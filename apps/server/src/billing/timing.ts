@@ -1,4 +1,4 @@
-import { DAY_MS } from '@forelook/contract';
+import { clamp, DAY_MS } from '@forelook/contract';
 
 const MINUTE_MS = 60_000;
 export const RETRY_MS = 5 * MINUTE_MS;
@@ -18,11 +18,9 @@ interface Standing {
   renews: boolean;
 }
 
-const within = (value: number, low: number, high: number) => Math.min(Math.max(value, low), high);
-
 function accessEnd({ expiresAt, renews }: Standing, now: Date): number {
   const end = expiresAt?.getTime() ?? 0;
-  return renews ? within(now.getTime() + BRIDGE_MS, end, end + LONGEST_BRIDGE_MS) : end;
+  return renews ? clamp(now.getTime() + BRIDGE_MS, end, end + LONGEST_BRIDGE_MS) : end;
 }
 
 /** An expiry, brought forward to now if it has not passed yet. */
@@ -41,5 +39,5 @@ export function nextCheck(expiry: Date, now: Date): Date | null {
   const left = expiry.getTime() - now.getTime();
   if (-left > FOLLOW_AFTER_EXPIRY_MS) return null;
   const wait = left > 0 ? left - CHECK_BEFORE_EXPIRY_MS : -left / 4;
-  return new Date(now.getTime() + within(wait, RETRY_MS, ROUTINE_CHECK_MS));
+  return new Date(now.getTime() + clamp(wait, RETRY_MS, ROUTINE_CHECK_MS));
 }

@@ -1,6 +1,7 @@
 import {
   clampSignal,
   foldForSearch,
+  MAX_AUTHOR_LENGTH,
   MAX_GIST_LENGTH,
   MAX_REASON_LENGTH,
   MAX_TITLE_LENGTH,
@@ -25,7 +26,6 @@ export const FINDING_FIELDS = [
 /** What reading and scoring add to a check's row. */
 export type Findings = Pick<CheckRow, (typeof FINDING_FIELDS)[number]>;
 
-const MAX_AUTHOR_LENGTH = 120;
 /** Folding can multiply a title's length, and an index entry holds about 2,700 bytes. */
 const MAX_SEARCH_TITLE_LENGTH = 800;
 /** A page that claims more than a year has no known length. */

@@ -1,8 +1,7 @@
-import { MAX_TITLE_LENGTH, truncate } from '@forelook/contract';
+import { MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH, truncate } from '@forelook/contract';
 import type { Preview } from './preview';
 
 const MAX_DESCRIPTION_LENGTH = 2000;
-const MAX_AUTHOR_LENGTH = 100;
 export const MAX_TEXT_LENGTH = 60_000;
 
 const UNPRINTABLE = /[^\P{Cc}\s]|[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/gu;

@@ -1,4 +1,4 @@
-import { GOAL_TARGETS, goalTypeSchema, type GoalType } from '@forelook/contract';
+import { clamp, GOAL_TARGETS, goalTypeSchema, type GoalType } from '@forelook/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -55,7 +55,7 @@ export function GoalTarget({ type, value, onChange, error }: TargetProps) {
   const { t } = useTranslation();
   const { min, max } = GOAL_TARGETS[type];
   const stride = type === 'min_avg_weekly' ? 5 : 1;
-  const step = (by: number) => onChange(Math.min(max, Math.max(min, (value || 0) + by)));
+  const step = (by: number) => onChange(clamp((value || 0) + by, min, max));
   return (
     <TextField
       testID="goal-target"

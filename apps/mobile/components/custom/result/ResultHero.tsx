@@ -1,4 +1,4 @@
-import type { ScoredCheck } from '@forelook/contract';
+import { clamp, type ScoredCheck } from '@forelook/contract';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -21,7 +21,7 @@ export function ResultHero({ check }: { check: ScoredCheck }) {
   const length = formatLength(check);
   const pictured = check.thumbnailUrl !== null || check.inputKind === 'image';
   // The picture takes only the room that the score and its bars leave.
-  const spare = pictured ? Math.min(170, Math.max(0, (height - 740) / 2)) : 0;
+  const spare = pictured ? clamp((height - 740) / 2, 0, 170) : 0;
   const clearing = HEADER_HEIGHT + spare;
 
   return (

@@ -1,10 +1,8 @@
+import { clamp } from '@forelook/contract';
+
 /** Each share, from 0 to 1, takes that much of the room that the others leave. */
 export function combine(shares: number[]): number {
   return 1 - shares.reduce((room, share) => room * (1 - share), 1);
-}
-
-export function clamp(amount: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, amount));
 }
 
 /** 0 at `from`, 1 at `to`, a straight line between them and flat outside. */

@@ -1,4 +1,5 @@
-import { clamp, combine } from '../shares';
+import { clamp } from '@forelook/contract';
+import { combine } from '../shares';
 import type { Question } from './inputs';
 import { runNetwork, type Network } from './network';
 
