@@ -30,7 +30,7 @@ export const sourceLook = {
 } as const;
 
 export function scoreColor(score: number) {
-  return verdictLook[verdictOf(Math.round(score))].color;
+  return verdictLook[verdictOf(score)].color;
 }
 
 /** High Value is good. High Bait and Cost are not. */

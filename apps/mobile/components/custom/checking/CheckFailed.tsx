@@ -6,8 +6,9 @@ import type { IconName } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice/use-announcement';
 import { Body, Footer } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { joinFacts } from '@/lib/format/check';
+import { formatProblem } from '@/lib/format/error';
 
 const ICONS: Partial<Record<string, IconName>> = {
   timeout: 'time',
@@ -30,13 +31,9 @@ interface Props {
 export function CheckFailed({ error: { code, message }, subject, onRetry, onLeave }: Props) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   const locked = code === 'plus_required' && !isPlus;
-  const ownWords: Partial<Record<string, string>> = {
-    timeout: t('checking.timeout'),
-    network: t('common.noConnection'),
-  };
-  const explanation = ownWords[code] ?? message;
+  const explanation = code === 'timeout' ? t('checking.timeout') : formatProblem({ code, message });
   useAnnouncement(explanation);
 
   return (

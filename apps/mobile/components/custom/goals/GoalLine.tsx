@@ -19,8 +19,7 @@ export function GoalLine({ progress, small }: { progress: GoalProgress; small?: 
   const { t } = useTranslation();
   const { goal, fraction, state } = progress;
   const color = STATE_COLORS[state];
-  const current =
-    state === 'paused' || progress.current === null ? null : Math.round(progress.current);
+  const current = state === 'paused' ? null : progress.current;
 
   return (
     <View className={`flex-1 flex-row items-center ${small ? 'gap-3' : 'gap-4'}`}>

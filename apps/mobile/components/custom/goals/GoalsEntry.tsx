@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/list';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { useGoals } from '@/lib/goals/use-goals';
 
 /** The way to Goals. Without Plus it is there only for someone who has goals to read. */
 export function GoalsEntry() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   const { goals } = useGoals();
   if (!isPlus && goals.length === 0) return null;
 

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Pressable } from '@/components/ui/pressable';
 import { Body, Footer, Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { useGoals } from '@/lib/goals/use-goals';
 import { StackHeader } from '../shared/Headers';
 import { LoadFailed } from '../shared/LoadFailed';
@@ -17,7 +17,7 @@ import { GoalLine } from './GoalLine';
 
 export function GoalsScreen({ navigation }: ScreenProps<'Goals'>) {
   const { t } = useTranslation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   const { goals, loading, failed, reload } = useGoals();
   const none = goals.length === 0;
 

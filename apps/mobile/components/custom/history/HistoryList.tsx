@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { useHistory, type HistoryFilter } from '@/lib/history/use-history';
 import { decisionLook } from '@/lib/theme/meanings';
 import { colors } from '@/lib/theme/tokens';
@@ -27,7 +27,7 @@ const shapeOf = (check: ScoredCheck) => (check.decision === 'saved' ? 'saved' : 
 
 export const HistoryList = memo(function HistoryList(view: Props) {
   const { t } = useTranslation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   const { items, loading, loadingMore, refreshing, failed, loadMore, refresh } = useHistory(view);
   const list = useRef<FlashListRef<ScoredCheck>>(null);
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@/components/ui/notice';
 import { Body, Screen } from '@/components/ui/screen';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { useOnline } from '@/lib/network/use-online';
 import { GoalsGlance } from '../goals/GoalsGlance';
 import { TabHeader } from '../shared/Headers';
@@ -15,7 +15,7 @@ import { WaitingLinks } from './WaitingLinks';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   const online = useOnline();
   return (
     <Screen testID="home">

@@ -5,12 +5,12 @@ import { Card } from '@/components/ui/card';
 import { Icon, IconDisc } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 
 export function ImageEntry() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   return (
     <Pressable
       testID="home-image"

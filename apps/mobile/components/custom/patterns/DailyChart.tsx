@@ -26,7 +26,7 @@ export function DailyChart({ daily }: Pick<Patterns, 'daily'>) {
       ? []
       : t('patterns.average.day', {
           day: format(parseISO(date), 'MMMM d'),
-          average: Math.round(average),
+          average,
         }),
   );
 

@@ -16,7 +16,7 @@ const FEELINGS = ['regret', 'neutral', 'worth_it'] as const;
 export function PatternCards({ patterns }: { patterns: Patterns }) {
   const { t } = useTranslation();
   const { total, daily, decisions, feelings, regretRate, skippedMinutes } = patterns;
-  const average = Math.round(patterns.average ?? 0);
+  const average = patterns.average ?? 0;
   const percent = (share: number) => t('patterns.percent', { percent: Math.round(share * 100) });
 
   const sources = SOURCES.map((source) => ({

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Body, Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { usePatterns } from '@/lib/patterns/use-patterns';
 import { GoalsEntry } from '../goals/GoalsEntry';
 import { TabHeader } from '../shared/Headers';
@@ -17,7 +17,7 @@ const SPARSE_BELOW = 5;
 
 export function PatternsScreen() {
   const { t } = useTranslation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   return (
     <Screen testID="patterns">
       <Body>

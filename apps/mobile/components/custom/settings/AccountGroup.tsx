@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { formatDate } from '@/lib/format/time';
 import { useOutsideLinks } from '@/lib/links/use-outside-links';
 import { useResetTime } from '../shared/use-reset-time';
@@ -11,7 +11,7 @@ import { useResetTime } from '../shared/use-reset-time';
 export function AccountGroup({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   const { manageSubscription } = useOutsideLinks();
   const time = useResetTime();
   const { plusExpiresAt, subscription, hiddenHistoryRemovedAt, timezone, nextTimezone } = profile;

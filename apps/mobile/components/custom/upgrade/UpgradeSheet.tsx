@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/components/ui/notice/use-announcement';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { useSession } from '@/lib/auth/use-session';
+import { useIsPlus } from '@/lib/auth/use-session';
 import { useBilling } from '@/lib/billing/use-billing';
 import { LegalLinks } from '../shared/LegalLinks';
 import { LoadFailed } from '../shared/LoadFailed';
@@ -24,7 +24,7 @@ export function UpgradeSheet({ navigation, route: { params } }: ScreenProps<'Upg
   const { t } = useTranslation();
   const leave = useLeave();
   const time = useResetTime();
-  const { isPlus } = useSession();
+  const isPlus = useIsPlus();
   const { offer, offerState, store, reloadOffer, purchase, restore } = useBilling();
   const [outcome, setOutcome] = useState<Unfinished | null>(null);
   const { busy, error, run } = useTask();
